@@ -1,0 +1,3 @@
+import { deleteTestDirectories } from '@test/device/testDirectories';
+
+afterAll(deleteTestDirectories);
