@@ -1,0 +1,9 @@
+import type { PreviewPage } from '../browser/PreviewPage';
+
+export interface ScenarioContext extends PreviewPage {
+  /** Lets transitions end, then writes `<output directory>/<name>.png`. */
+  capture(name: string): Promise<void>;
+}
+
+/** The type of the `scenarios` export of each file in `scenarios/`. */
+export type ScreenshotScenarios = Record<string, (context: ScenarioContext) => Promise<void>>;
