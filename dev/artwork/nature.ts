@@ -1,6 +1,7 @@
 import {
   clipMarkup,
   createPolyline,
+  createRectPath,
   drawCircle,
   fillPath,
   fillVerticalGradient,
@@ -49,7 +50,7 @@ export function drawMountains(
   { ridge, base, colors, shadowColor, lightX, snowLine }: MountainRange,
 ): string {
   const top = Math.min(...ridge.map(([, y]) => y));
-  const outline = `${createPolyline(roughenLine(random, ridge, 4, 0.075))}V${base}H-20Z`;
+  const outline = `${createPolyline(roughenLine(random, roughenLine(random, ridge, 2, 0.035), 2, 0.12))}V${base}H-20Z`;
   const shadows = ridge.map(([x, y], index) => {
     const isPeak = y < (ridge[index - 1]?.[1] ?? 0) && y < (ridge[index + 1]?.[1] ?? 0);
     const valley = ridge[index + (x < lightX ? -1 : 1)];
@@ -73,7 +74,32 @@ export function drawMountains(
     return fillVerticalGradient(face, y, base, [`${shadowColor}d0`, `${shadowColor}80`, `${shadowColor}00`]);
   });
   const snow = snowLine === undefined ? '' : drawSnow(random, ridge, snowLine);
-  return fillVerticalGradient(outline, top, base, colors) + clipMarkup(outline, snow + shadows.join(''));
+  return (
+    fillVerticalGradient(outline, top, base, colors) +
+    clipMarkup(outline, snow + shadows.join('') + drawCrags(random, ridge, base, shadowColor))
+  );
+}
+
+/** Thin facets that run down from below each ridge point. */
+function drawCrags(random: Random, ridge: Point[], base: number, color: string): string {
+  const drawCrag = ([ridgeX, ridgeY]: Point): string => {
+    const depth = (base - ridgeY) * random(0.12, 0.6);
+    const slope = random(-0.8, 0.8);
+    const [x, y] = [ridgeX + depth * slope, ridgeY + depth];
+    const length = (base - ridgeY) * random(0.12, 0.3);
+    const corners: Point[] = [
+      [x, y],
+      [x + length * slope * 0.3 - length * 0.1, y + length * 0.5],
+      [x + length * slope, y + length],
+      [x + length * slope * 0.6 + length * 0.12, y + length * 0.45],
+      [x, y],
+    ];
+    return fillVerticalGradient(createPolyline(roughenLine(random, corners, 2, 0.1)), y, y + length, [
+      `${color}70`,
+      `${color}10`,
+    ]);
+  };
+  return ridge.map((point) => repeatMarkup(6, () => drawCrag(point))).join('');
 }
 
 function drawSnow(random: Random, ridge: Point[], snowLine: number): string {
@@ -139,20 +165,25 @@ export function drawTreeLine(
   );
 }
 
-export function drawCloud(random: Random, [x, y]: Point, width: number, colors: string[]): string {
-  const lobeCount = 9;
-  const lobes = repeatMarkup(lobeCount, (index) => {
-    const step = width / lobeCount;
-    const rise = Math.cos((Math.PI * (index + 0.5)) / lobeCount) * width * 0.05;
-    const radius = Math.hypot(step, rise) * random(0.53, 0.68);
-    return `a${radius} ${radius} 0 0 1 ${step} ${-rise}`;
+function createCloudOutline(random: Random, [x, y]: Point, width: number): string {
+  return repeatMarkup(11, (index) => {
+    const progress = index / 10;
+    const bulk = Math.sin(Math.PI * progress ** 0.8) ** 2;
+    const radius = width * (0.045 + 0.1 * bulk * random(0.5, 1.15));
+    const centerY = y - radius * random(0.1, 0.9) * bulk;
+    return `M${x + (progress - 0.5) * width - radius} ${centerY}a${radius} ${radius} 0 0 1 ${radius * 2} 0a${radius} ${radius} 0 0 1 ${-radius * 2} 0Z`;
   });
-  return fillVerticalGradient(
-    `M${x - width * 0.68} ${y}q${width * 0.08} ${-width * 0.04} ${width * 0.18} ${-width * 0.025}${lobes}q${width * 0.12} 0 ${width * 0.2} ${width * 0.025}Z`,
-    y - width * 0.18,
+}
+
+export function drawCloud(random: Random, [x, y]: Point, width: number, colors: string[]): string {
+  const back = fillVerticalGradient(createCloudOutline(random, [x, y], width), y - width * 0.2, y, colors);
+  const front = fillVerticalGradient(
+    createCloudOutline(random, [x + width * 0.22, y], width * 0.66),
+    y - width * 0.13,
     y,
     colors,
   );
+  return clipMarkup(createRectPath(x - width, y - width, width * 2, width), back + front);
 }
 
 /** A horizontal lens shape: a ripple, a reflection or a thin cloud. */

@@ -62,8 +62,8 @@ export function drawBeach(): Scene {
     drawBand(1200, 0, HORIZON_Y, ['#1685dc', '#55bdf2', '#dcf6f7']),
     drawGlow(960, 130, 420, '#fffbe0', 0.85),
     drawCircle(960, 130, 46, '#fffef2'),
-    drawCloud(random, [640, 290], 280, ['#ffffff', '#c9ecfa']),
-    drawCloud(random, [1060, 340], 200, ['#ffffff', '#d6f2fa']),
+    drawCloud(random, [660, 350], 280, ['#ffffff', '#c9ecfa']),
+    drawCloud(random, [1060, 290], 170, ['#ffffff', '#d6f2fa']),
     drawBirds(random, [660, 150], 4, '#ffffff'),
     fillVerticalGradient(
       'M880 451Q940 436 975 404Q1000 384 1030 412Q1060 372 1095 366Q1140 372 1200 425V451Z',

@@ -67,7 +67,7 @@ export function drawLake(): Scene {
       colors: ['#3e9ca6', '#2f8f9b', '#9fdccb'],
       shadowColor: '#14607f',
       lightX: 1300,
-      snowLine: 290,
+      snowLine: 315,
     }),
     drawTreeLine(random, {
       width: 1200,
@@ -102,8 +102,8 @@ export function drawLake(): Scene {
     transformMarkup('translate(720 730) scale(1 -0.7)', drawCanoe(), 0.25),
     drawStreak([720, 727], 260, 4, '#e6fff6', 0.8),
     transformMarkup('translate(720 720)', drawCanoe()),
-    fillPath('M0 790Q180 780 400 900H0ZM1200 830Q1080 835 960 900H1200Z', '#042b35'),
     drawPine(random, [170, 860], 340, '#063c45'),
+    fillPath('M0 790Q180 780 400 900H0ZM1200 830Q1080 835 960 900H1200Z', '#042b35'),
     drawPine(random, [55, 850], 540, '#042b35'),
     drawPine(random, [262, 880], 180, '#042b35'),
     drawPine(random, [1155, 880], 360, '#042b35'),

@@ -23,7 +23,7 @@ const HAIR_COLOR = '#2b1620';
 const FACE =
   'M450 290C545 290 590 360 588 465C587 570 525 668 450 668C375 668 313 570 312 465C310 360 355 290 450 290Z';
 const SWEATER =
-  'M372 770C300 805 205 812 165 890C130 960 112 1090 100 1200H800C788 1090 770 960 735 890C695 812 600 805 528 770Q450 860 372 770Z';
+  'M372 770C315 808 232 812 196 886C162 960 146 1090 134 1200H766C754 1090 738 960 704 886C668 812 585 808 528 770Q450 860 372 770Z';
 
 function drawCurls(random: Random): string {
   const outline = repeatMarkup(26, (index) => {
@@ -100,7 +100,7 @@ function drawHead(): string {
 
 /** The subject on a transparent background. Its alpha channel is the segmentation mask. */
 export function drawPerson(): Scene {
-  const headTransform = 'rotate(-5 450 660)';
+  const headTransform = 'translate(0 26) rotate(-5 450 660)';
   const knit = repeatMarkup(36, (index) =>
     strokePath(
       `M${150 + index * 17.2} 770Q${110 + index * 19.4} 960 ${95 + index * 20.3} 1200`,
@@ -111,7 +111,7 @@ export function drawPerson(): Scene {
   );
   const markup = [
     transformMarkup(headTransform, drawCurls(createRandom(4))),
-    fillVerticalGradient('M392 620H508V735Q512 765 545 780L450 880L355 780Q388 765 392 735Z', 640, 800, [
+    fillVerticalGradient('M392 620H508V735Q512 765 545 780L450 880L355 780Q388 765 392 735Z', 670, 810, [
       '#a9633f',
       '#d08a5d',
       '#dc9a6b',
@@ -123,7 +123,7 @@ export function drawPerson(): Scene {
     }),
     clipMarkup(
       SWEATER,
-      knit + mirrorMarkup(450, fillPath('M248 980Q262 1100 250 1200H226Q246 1100 248 980Z', '#b9651a', 0.55)),
+      knit + mirrorMarkup(450, fillPath('M268 980Q288 1100 280 1200H256Q272 1100 268 980Z', '#b9651a', 0.55)),
     ),
     strokePath('M362 782Q450 884 538 782', '#e8961f', 30),
     strokePath('M392 746Q450 836 508 746', '#ffe08f', 2.5) + drawCircle(450, 797, 8, '#16a3a3'),
@@ -172,12 +172,12 @@ export function drawPortrait(): Scene {
   const wallColors = ['#fff3df', '#ffc9a3', '#f9a99a', '#ffe29c', '#d8efe9'];
   const markup = [
     drawBand(900, 0, 620, ['#45b0e6', '#a5e0f2', '#fff0d9']),
-    drawCloud(random, [790, 470], 210, ['#ffffff', '#e0f2f2']),
+    drawCloud(random, [810, 560], 190, ['#ffffff', '#e0f2f2']),
     drawBand(900, 620, 1200, ['#1f94c9', '#35c6cf', '#8be6d6']),
     repeatMarkup(80, () =>
       drawStreak([random(400, 900), random(626, 900)], random(20, 70), 3, '#ffffff', 0.5),
     ),
-    fillVerticalGradient('M0 430Q200 450 380 700V1000H0Z', 430, 900, ['#74b98a', '#37876c']),
+    fillVerticalGradient('M0 430Q220 450 440 720V1000H0Z', 430, 900, ['#74b98a', '#37876c']),
     repeatMarkup(24, (index) =>
       drawHouse(
         random,

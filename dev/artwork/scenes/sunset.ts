@@ -81,7 +81,6 @@ export function drawSunset(): Scene {
     drawBand(900, 0, 720, ['#1b1660', ...SKY_COLORS.slice(1)]),
     drawStars(random, 900, 300, 170),
     drawGlow(540, 560, 520, '#ffc266', 0.8),
-    drawCircle(540, 545, 100, '#fff4cc'),
     repeatMarkup(16, () =>
       drawStreak(
         [random(0, 900), random(300, 520)],
@@ -91,6 +90,7 @@ export function drawSunset(): Scene {
         random(0.15, 0.4),
       ),
     ),
+    drawCircle(540, 545, 100, '#fff4cc'),
     drawCloud(random, [170, 340], 270, ['#c4459f', '#ff9783']),
     drawCloud(random, [770, 420], 220, ['#ee5a88', '#ffb98a']),
     drawBirds(random, [310, 450], 5, '#47156b'),

@@ -63,8 +63,8 @@ function drawWave(index: number, seconds: number): string {
   const crest = createPolyline(
     Array.from({ length: 161 }, (_, step): Point => [step * 8, getWaveY(index, step * 8, seconds)]),
   );
-  const colors = [index + 0.4, index + 2].map((depth) =>
-    mixColors(getColor('farWater', progress), getColor('nearWater', progress), depth / (WAVE_COUNT + 1)),
+  const colors = [index, index + 2.6].map((depth) =>
+    mixColors(getColor('farWater', progress), getColor('nearWater', progress), depth / (WAVE_COUNT + 2)),
   );
   const top = getWaveY(index, 0, 0) - 10;
   const boatX = 180 + progress * 620;
@@ -72,7 +72,7 @@ function drawWave(index: number, seconds: number): string {
   const boat =
     index === BOAT_WAVE_INDEX
       ? transformMarkup(
-          `translate(${boatX} ${boatY - 8}) rotate(${(getWaveY(index, boatX + 30, seconds) - boatY) * 0.9})`,
+          `translate(${boatX} ${boatY - 2}) rotate(${(getWaveY(index, boatX + 30, seconds) - boatY) * 1.5})`,
           drawSailboat(),
         )
       : '';
@@ -114,7 +114,7 @@ export function drawWavesFrame(seconds: number): Scene {
       getColor('sky', progress),
       getColor('horizon', progress),
     ]),
-    transformMarkup('translate(0 0)', drawStars(random, 1280, 300, 130), Math.max(0, progress * 2 - 1)),
+    `<g opacity="${Math.max(0, progress * 2 - 1)}">${drawStars(random, 1280, 300, 130)}</g>`,
     drawGlow(720, sunY, 300, '#ffe9ad', 0.75),
     drawCircle(720, sunY, 58, '#fff6d6'),
     drawCloud(random, [260 - seconds * 9, 190], 260, cloudColors),
