@@ -17,7 +17,9 @@ async function decodeToBitmap(blob: Blob): Promise<ImageBitmap> {
   const { width, height, data } = await decodeHeic({ buffer: bytes });
   const colorSpace = isDisplayP3(bytes) ? 'display-p3' : 'srgb';
   // Drawing the bitmap on an sRGB canvas converts its colors.
-  return createImageBitmap(new ImageData(data, width, height, { colorSpace }));
+  return createImageBitmap(
+    new ImageData(data as Uint8ClampedArray<ArrayBuffer>, width, height, { colorSpace }),
+  );
 }
 
 // Replies on the message's port with the upright bitmap, or with an error message.
