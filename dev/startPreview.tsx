@@ -3,11 +3,11 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/AppRoot';
 
 import { createPreviewDevice } from './device/createPreviewDevice';
-import { consumeLaunchOptions } from './launchOptions';
+import type { LaunchOptions } from './launchOptions';
 import { mountDevPanel } from './ui/devPanel';
 
-export async function startPreview(): Promise<void> {
-  const device = await createPreviewDevice(consumeLaunchOptions());
+export async function startPreview(options: LaunchOptions): Promise<void> {
+  const device = await createPreviewDevice(options);
   mountDevPanel();
   registerRootComponent(() => <AppRoot device={device} />);
 }
