@@ -1,0 +1,45 @@
+import { throwIfAborted } from '@/domain/errors';
+import type { VideoInput } from '@/domain/media';
+import { removeAudioTracks } from '@/formats/video/removeAudioTracks';
+
+import { withFile } from '../withFile';
+import {
+  assertFreeSpace,
+  type CreateOutputUri,
+  type VideoJobContext,
+  type VideoOutputFile,
+} from './videoJob';
+
+/**
+ * Copies a video without re-encoding, in its own format. Since every job strips metadata, this is
+ * all of Remove Video Location (`keepsAudio: true`) and of Mute Video (`keepsAudio: false`).
+ * Throws `not-enough-space` or `cancelled`, and then leaves no file.
+ */
+export async function copyVideo(
+  { files, signal, reportProgress }: VideoJobContext,
+  input: VideoInput,
+  { keepsAudio }: { keepsAudio: boolean },
+  createOutputUri: CreateOutputUri,
+): Promise<VideoOutputFile> {
+  await assertFreeSpace(files, input.byteCount);
+  const uri = createOutputUri(input.format);
+  try {
+    if (keepsAudio) {
+      await files.copyFile(input.uri, uri);
+      throwIfAborted(signal);
+      reportProgress(1);
+    } else {
+      await withFile(files, input.uri, 'read', (source) =>
+        withFile(files, uri, 'create', (destination) =>
+          removeAudioTracks(source, destination, reportProgress, signal),
+        ),
+      );
+    }
+  } catch (error) {
+    await files.deletePath(uri);
+    throw error;
+  }
+  // The samples are the input's own. Its declared size may be that of a clean aperture, and its
+  // duration that of a longer audio track, so neither is a valid expectation for the copy.
+  return { uri, format: input.format, size: null };
+}

@@ -1,0 +1,51 @@
+import { AppError } from '@/domain/errors';
+import type { VideoInput } from '@/domain/media';
+import { estimateByteCount, type EncodeSettings } from '@/domain/video/encodeSettings';
+
+import { verifyVideo } from '../verifyOutput';
+import {
+  assertFreeSpace,
+  type CreateOutputUri,
+  type VideoJobContext,
+  type VideoOutputFile,
+} from './videoJob';
+import { withStallTimeout } from './withStallTimeout';
+
+/** An encoder may exceed the requested bitrate by about a sixth. */
+const FREE_SPACE_FACTOR = 1.25;
+
+/**
+ * Encodes `input` once, and checks the output's tracks, size and duration. With the settings of
+ * `planTrim`, this is all of Trim Video. Throws the codes of `VideoCodec`, `encoder-stalled` and
+ * `not-enough-space`, and then leaves no file.
+ */
+export async function transcodeVideo(
+  { files, videoCodec, signal, reportProgress }: VideoJobContext,
+  input: VideoInput,
+  settings: EncodeSettings,
+  createOutputUri: CreateOutputUri,
+): Promise<VideoOutputFile> {
+  await assertFreeSpace(files, estimateByteCount(settings) * FREE_SPACE_FACTOR);
+  const output: VideoOutputFile = {
+    uri: createOutputUri('mp4'),
+    format: 'mp4',
+    size: { width: settings.width, height: settings.height },
+    video: { durationMs: settings.endMs - settings.startMs, hasAudio: settings.audioBitrate !== null },
+  };
+  const plan = { ...settings, inputUri: input.uri, outputUri: output.uri };
+  try {
+    await withStallTimeout(
+      (onProgress, callSignal) => videoCodec.transcode(plan, onProgress, callSignal),
+      reportProgress,
+      signal,
+    );
+    await verifyVideo(files, { ...output, baseName: '' }).catch((error: unknown) => {
+      // An unreadable output is the encoder's fault; `file-damaged` would blame the user's video.
+      throw new AppError('encode-failed', String(error));
+    });
+    return output;
+  } catch (error) {
+    await files.deletePath(output.uri);
+    throw error;
+  }
+}
