@@ -8,6 +8,7 @@ import { VIDEO_PRESETS } from '@/domain/video/planCompression';
 import { planTrim } from '@/domain/video/planTrim';
 import { readVideoMetadata } from '@/formats/video/readVideoMetadata';
 import { readVideoStructure } from '@/formats/video/readVideoStructure';
+import { compressVideo } from '@/services/video/compressVideo';
 import { copyVideo } from '@/services/video/copyVideo';
 import { transcodeVideo } from '@/services/video/transcodeVideo';
 import { withFile } from '@/services/withFile';
@@ -187,6 +188,20 @@ describe.each(LONG_VIDEOS)('a video of $name', ({ sourcePath, playCount }) => {
     (_, preset) => expectCompressedCopy(buildLongVideo(getCorpusPath(sourcePath), playCount), preset),
     ENCODE_TIMEOUT_MS,
   );
+});
+
+it('compresses, without sound, a video whose sound outlasts its picture', async () => {
+  const inputPath = createPath('long-sound.mov');
+  runFfmpeg('-i', PORTRAIT_VIDEO_PATH, '-c:v', 'copy', '-af', 'apad=whole_dur=8', inputPath);
+  const options = { target: { maxShortSide: 240, videoBitrate: 200_000 }, keepsAudio: false } as const;
+  const { outputPath } = await runWithFfmpeg(inputPath, (context, input, createOutputUri) =>
+    compressVideo(context, input, options, createOutputUri),
+  );
+
+  expect(await probeVideo(outputPath)).toMatchObject({
+    hasAudio: false,
+    durationMs: expect.closeTo(4000, -2),
+  });
 });
 
 it('trims with no visible loss', async () => {

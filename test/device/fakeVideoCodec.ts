@@ -72,9 +72,10 @@ export function createFakeVideoCodec(files: FileStore, options: FakeVideoCodecOp
   async function readInfo(uri: string): Promise<VideoInfo> {
     const handle = await files.openFile(uri, 'read');
     try {
-      const { hasVideo, hasLocationTrack: _hasLocationTrack, ...info } = readVideoStructure(handle);
+      const { hasVideo, width, height, durationMs, frameRate, videoBitrate, hasAudio, isHdr } =
+        readVideoStructure(handle);
       if (!hasVideo) throw new AppError('unsupported-codec', `${uri} has no video track`);
-      return info;
+      return { width, height, durationMs, frameRate, videoBitrate, hasAudio, isHdr };
     } finally {
       await handle.close();
     }

@@ -5,10 +5,9 @@ import path from 'node:path';
 import type { VideoInput } from '@/domain/media';
 import { joinUri } from '@/domain/uris';
 import type { SizeTarget } from '@/domain/video/planCompression';
-import { stripVideoMetadata } from '@/formats/video/stripVideoMetadata';
+import { finalizeOutput } from '@/services/finalizeOutput';
 import { compressVideo, type CompressionDetails } from '@/services/video/compressVideo';
 import type { VideoJobContext, VideoOutputFile } from '@/services/video/videoJob';
-import { withFile } from '@/services/withFile';
 
 import { createFfmpegVideoCodec } from '../device/ffmpegVideoCodec';
 import { createNodeFileStore, toPath, toUri } from '../device/nodeFileStore';
@@ -28,7 +27,7 @@ export function buildLongVideo(sourcePath: string, playCount: number): string {
   return outputPath;
 }
 
-/** Runs a video service on the file at `inputPath` with ffmpeg, and strips the output as a job does. */
+/** Runs a video service on the file at `inputPath` with ffmpeg, and finalizes the output as a job does. */
 export async function runWithFfmpeg<Details>(
   inputPath: string,
   runService: (
@@ -59,7 +58,7 @@ export async function runWithFfmpeg<Details>(
   const output = await runService(context, input, (format) =>
     joinUri(files.cacheDirectory, `${++fileCount}.${format}`),
   );
-  await withFile(files, output.uri, 'update', stripVideoMetadata);
+  await finalizeOutput(files, { ...output, baseName: 'output' });
   return { input, outputPath: toPath(output.uri), details: output.details };
 }
 

@@ -182,3 +182,9 @@ export function createAudioTrack(byteCount: number): TrackSpec {
 export function buildLocationBox(): Uint8Array {
   return buildBox('udta', buildTextItem('©xyz', '+48.8584+002.2945/'));
 }
+
+/** Two seconds of 640 × 360 with 6,000 bytes of video and 2,000 of audio, unless overridden. */
+export function buildSmallMp4(overrides: Partial<Mp4Spec> = {}): Uint8Array {
+  const tracks = [createVideoTrack(6000), createAudioTrack(2000)];
+  return buildMp4({ width: 640, height: 360, durationMs: 2000, tracks, ...overrides });
+}

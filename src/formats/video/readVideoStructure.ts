@@ -22,6 +22,8 @@ const TELEMETRY_PATTERN = /gpmd|camm|djmd|rtmd|location/;
 /** Without a video track, the size, frame rate and bitrate are 0. */
 export interface VideoStructure extends VideoInfo {
   hasVideo: boolean;
+  /** The duration of the picture alone; the sound may run longer. */
+  videoDurationMs: number;
   /** The file has timed telemetry that can hold a GPS route. */
   hasLocationTrack: boolean;
 }
@@ -77,12 +79,14 @@ function sumEditDurations(track: Track): number {
   return duration;
 }
 
-function getTrackSeconds(track: Track, { movie, fragments }: VideoContainer): number {
+function getTrackDurationMs(track: Track, { movie, fragments }: VideoContainer): number {
   // The edit list of a fragmented file was written before its length was known.
   const editDuration = fragments.length === 0 ? sumEditDurations(track) : 0;
-  return editDuration > 0
-    ? editDuration / readTimescale(requireBox(movie.payload, 'mvhd'))
-    : track.sampleDuration / track.timescale;
+  const seconds =
+    editDuration > 0
+      ? editDuration / readTimescale(requireBox(movie.payload, 'mvhd'))
+      : track.sampleDuration / track.timescale;
+  return Math.round(seconds * 1000);
 }
 
 export function hasLocationTrack({ movie, tracks }: VideoContainer): boolean {
@@ -103,9 +107,8 @@ export function readVideoStructure(handle: FileHandle): VideoStructure {
   const videoTrack = mediaTracks.find(isVideoTrack);
   return {
     ...(videoTrack ? readPictureInfo(videoTrack) : EMPTY_PICTURE_INFO),
-    durationMs: Math.round(
-      1000 * Math.max(0, ...mediaTracks.map((track) => getTrackSeconds(track, container))),
-    ),
+    durationMs: Math.max(0, ...mediaTracks.map((track) => getTrackDurationMs(track, container))),
+    videoDurationMs: videoTrack ? getTrackDurationMs(videoTrack, container) : 0,
     hasVideo: videoTrack !== undefined,
     hasAudio: mediaTracks.some(isAudioTrack),
     hasLocationTrack: hasLocationTrack(container),

@@ -16,7 +16,7 @@ const INTEGER_DATA_TYPES = [21, 22];
 const FIXED_POINT_ONE = 0x10000;
 /** 3GPP text boxes: version, flags and a language code, then the text. */
 const THREE_GPP_TEXT_TYPES = ['titl', 'dscp', 'cprt', 'perf', 'auth', 'gnre', 'albm'];
-const PADDING_TYPES = ['free', 'skip', 'wide'];
+const PADDING_TYPES = ['free', 'skip', 'wide', '\0\0\0\0'];
 
 function decodeText(bytes: Uint8Array): string {
   const terminatorIndex = bytes.indexOf(0);

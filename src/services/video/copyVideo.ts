@@ -1,5 +1,6 @@
 import { throwIfAborted } from '@/domain/errors';
 import type { VideoInput } from '@/domain/media';
+import { readVideoStructure } from '@/formats/video/readVideoStructure';
 import { removeAudioTracks } from '@/formats/video/removeAudioTracks';
 
 import { withFile } from '../withFile';
@@ -22,6 +23,7 @@ export async function copyVideo(
   createOutputUri: CreateOutputUri,
 ): Promise<VideoOutputFile> {
   await assertFreeSpace(files, input.byteCount);
+  const structure = await withFile(files, input.uri, 'read', readVideoStructure);
   const uri = createOutputUri(input.format);
   try {
     if (keepsAudio) {
@@ -39,7 +41,12 @@ export async function copyVideo(
     await files.deletePath(uri);
     throw error;
   }
-  // The samples are the input's own. Its declared size may be that of a clean aperture, and its
-  // duration that of a longer audio track, so neither is a valid expectation for the copy.
-  return { uri, format: input.format, size: null };
+  return {
+    uri,
+    format: input.format,
+    size: { width: structure.width, height: structure.height },
+    video: keepsAudio
+      ? { durationMs: structure.durationMs, hasAudio: structure.hasAudio }
+      : { durationMs: structure.videoDurationMs, hasAudio: false },
+  };
 }

@@ -1,8 +1,10 @@
 import { AppError } from '@/domain/errors';
 import type { VideoInput } from '@/domain/media';
 import { estimateByteCount, type EncodeSettings } from '@/domain/video/encodeSettings';
+import { readVideoStructure } from '@/formats/video/readVideoStructure';
 
 import { verifyVideo } from '../verifyOutput';
+import { withFile } from '../withFile';
 import {
   assertFreeSpace,
   type CreateOutputUri,
@@ -26,13 +28,17 @@ export async function transcodeVideo(
   createOutputUri: CreateOutputUri,
 ): Promise<VideoOutputFile> {
   await assertFreeSpace(files, estimateByteCount(settings) * FREE_SPACE_FACTOR);
+  const hasAudio = settings.audioBitrate !== null;
+  // Without its sound, a video ends with its last frame.
+  const { videoDurationMs } = await withFile(files, input.uri, 'read', readVideoStructure);
+  const endMs = hasAudio ? settings.endMs : Math.min(settings.endMs, videoDurationMs);
   const output: VideoOutputFile = {
     uri: createOutputUri('mp4'),
     format: 'mp4',
     size: { width: settings.width, height: settings.height },
-    video: { durationMs: settings.endMs - settings.startMs, hasAudio: settings.audioBitrate !== null },
+    video: { durationMs: endMs - settings.startMs, hasAudio },
   };
-  const plan = { ...settings, inputUri: input.uri, outputUri: output.uri };
+  const plan = { ...settings, endMs, inputUri: input.uri, outputUri: output.uri };
   try {
     await withStallTimeout(
       (onProgress, callSignal) => videoCodec.transcode(plan, onProgress, callSignal),

@@ -1,0 +1,47 @@
+import { planTrim } from './planTrim';
+
+const SOURCE = {
+  width: 1081,
+  height: 1920,
+  durationMs: 10_000,
+  frameRate: 59.94,
+  videoBitrate: 12_000_000,
+  hasAudio: true,
+  isHdr: false,
+};
+const RANGE = { startMs: 1000, endMs: 4000 };
+
+it('keeps the resolution, frame rate and sound', () => {
+  expect(planTrim(SOURCE, RANGE)).toMatchObject({
+    width: 1080,
+    height: 1920,
+    maxFrameRate: 60,
+    audioBitrate: 192_000,
+    ...RANGE,
+  });
+});
+
+it.each([
+  [12_000_000, 24_000_000],
+  [80_000_000, 80_000_000],
+  [700_000_000, 100_000_000],
+])('plans a source of %i bit/s at %i bit/s', (videoBitrate, expected) => {
+  expect(planTrim({ ...SOURCE, videoBitrate }, RANGE).videoBitrate).toBe(expected);
+});
+
+it.each([
+  [
+    { startMs: -5, endMs: 20_000 },
+    { startMs: 0, endMs: 10_000 },
+  ],
+  [
+    { startMs: 500, endMs: 500 },
+    { startMs: 500, endMs: 600 },
+  ],
+  [
+    { startMs: 10_000, endMs: 10_000 },
+    { startMs: 9900, endMs: 10_000 },
+  ],
+])('clamps the range %j', (range, expected) => {
+  expect(planTrim(SOURCE, range)).toMatchObject(expected);
+});
