@@ -73,7 +73,7 @@ function isAlphaItem(item: HeifItem): boolean {
 }
 
 /** Returns the primary item with its tiles and alpha planes, in file order. */
-function selectDisplayItems({ primaryItem, items }: HeifFile): HeifItem[] {
+export function selectDisplayItems({ primaryItem, items }: HeifFile): HeifItem[] {
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const alphaItems = items.filter(isAlphaItem);
   // Iterating a Set also visits the members that the loop adds.

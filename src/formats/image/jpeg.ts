@@ -130,7 +130,8 @@ export function readJpegHeader(bytes: Uint8Array): StoredImage {
   };
 }
 
-function selectDisplaySegment(segment: JpegSegment): JpegSegment[] {
+/** Returns what stripping keeps of `segment`: one segment or none. */
+export function selectDisplaySegment(segment: JpegSegment): JpegSegment[] {
   const { marker, payload } = segment;
   if (CODING_MARKERS.includes(marker)) return [segment];
   if (marker === JPEG_MARKER.app2 && hasAscii(payload, 'ICC_PROFILE\0')) return [segment];

@@ -9,6 +9,7 @@ import {
   readUint,
 } from './bytes';
 import { readExifOrientation, reduceExifToOrientation, removeExifIdentifier } from './exif';
+import { PNG_TEXT_CHUNK_TYPES, readPngText, readRawProfile } from './pngText';
 import { isHdrTransfer, type StoredImage } from './storedImage';
 
 const SIGNATURE_LENGTH = 8;
@@ -91,17 +92,26 @@ export function readPngHeader(bytes: Uint8Array): StoredImage {
   };
 }
 
+export function isDisplayChunk({ type }: PngChunk): boolean {
+  return PIXEL_CHUNK_TYPES.includes(type) || COLOR_CHUNK_TYPES.includes(type);
+}
+
 export function stripPng(bytes: Uint8Array, dropOrientation: boolean): Uint8Array {
   const chunks = readPngChunks(bytes);
-  const keptChunks = chunks.filter(
-    ({ type }) => PIXEL_CHUNK_TYPES.includes(type) || COLOR_CHUNK_TYPES.includes(type),
-  );
+  const keptChunks = chunks.filter(isDisplayChunk);
   const exif = dropOrientation ? undefined : reduceExifToOrientation(findExif(chunks));
   return writeChunks(bytes, exif ? replaceChunk(keptChunks, 'eXIf', exif) : keptChunks);
 }
 
 export function readPngExif(bytes: Uint8Array): Uint8Array | undefined {
-  return findExif(readPngChunks(bytes));
+  const chunks = readPngChunks(bytes);
+  const exif = findExif(chunks);
+  if (exif) return exif;
+  const rawProfile = chunks
+    .filter(({ type }) => PNG_TEXT_CHUNK_TYPES.includes(type))
+    .map((chunk) => readRawProfile(readPngText(chunk)))
+    .find((profile) => profile?.kind === 'exif');
+  return rawProfile && removeExifIdentifier(rawProfile.bytes);
 }
 
 export function writePngExif(bytes: Uint8Array, exif: Uint8Array): Uint8Array {

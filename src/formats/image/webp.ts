@@ -18,7 +18,7 @@ const CHUNK_HEADER_LENGTH = 8;
 const FRAME_HEADER_LENGTH = 16;
 const FLAG = { animation: 0x02, exif: 0x08, alpha: 0x10, icc: 0x20 } as const;
 const BITSTREAM_CHUNK_TYPES = ['ALPH', 'VP8 ', 'VP8L'];
-const DISPLAY_CHUNK_TYPES = ['VP8X', 'ICCP', 'ANIM', 'ANMF', ...BITSTREAM_CHUNK_TYPES];
+export const WEBP_DISPLAY_CHUNK_TYPES = ['VP8X', 'ICCP', 'ANIM', 'ANMF', ...BITSTREAM_CHUNK_TYPES];
 
 export interface RiffChunk {
   type: string;
@@ -111,7 +111,7 @@ function stripFrame(frame: RiffChunk): RiffChunk {
 /** Returns the chunks that display needs, then `exif`, under a VP8X chunk whose flags match them. */
 function rebuildChunks(chunks: RiffChunk[], exif: Uint8Array | undefined): RiffChunk[] {
   const keptChunks = chunks
-    .filter(({ type }) => DISPLAY_CHUNK_TYPES.includes(type))
+    .filter(({ type }) => WEBP_DISPLAY_CHUNK_TYPES.includes(type))
     .map((chunk) => (chunk.type === 'ANMF' ? stripFrame(chunk) : chunk));
   if (!exif && !findPayload(chunks, 'VP8X')) return keptChunks;
 
