@@ -160,6 +160,7 @@ describe.each([
   });
 
   it('has no tag or data track after stripping', () => {
+    expect(readPrivateTags(inputPath)).not.toEqual([]);
     expect(readPrivateTags(strippedPath)).toEqual([]);
     expect(readStreamTypes(strippedPath)).not.toContain('data');
   });

@@ -1,7 +1,7 @@
 import { getDurationSeconds, getEncodedSize, getShortSide, type EncodeSettings } from './encodeSettings';
 import { TARGET_FILL_RATIO, VIDEO_RESOLUTIONS, type CompressionPlan } from './planCompression';
 
-export const MAX_PASS_COUNT = 3;
+const MAX_PASS_COUNT = 3;
 const MIN_FILL_RATIO = 0.85;
 /** A pass that would grow the file by less than this factor is not worth its time. */
 const MIN_USEFUL_GROWTH = 1.05;
