@@ -1,7 +1,7 @@
 import type { PreviewPage } from '../browser/PreviewPage';
 
 export interface ScenarioContext extends PreviewPage {
-  /** Lets transitions end, then writes `<output directory>/<name>.png`. */
+  /** Waits for transitions and images, then writes `<output directory>/<name>.png`. */
   capture(name: string): Promise<void>;
 }
 

@@ -21,6 +21,9 @@ const { values: options } = parseArgs({
 async function capturePage(page: Page, name: string): Promise<void> {
   const outputPath = path.join(options.output, `${name}.png`);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
   await page.screenshot({ path: outputPath });
   console.log(`  ${outputPath}`);
 }
