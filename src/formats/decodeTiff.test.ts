@@ -70,6 +70,17 @@ it('converts 16-bit associated alpha to straight alpha', () => {
   expect([...decodeTiff(bytes).data]).toEqual([255, 64, 0, 128]);
 });
 
+it('does not take an unspecified extra sample for alpha', () => {
+  const bytes = createOnePixelTiff([10, 20, 30, 0], { [TIFF_TAG.extraSamples]: [0] });
+  expect([...decodeTiff(bytes).data]).toEqual([10, 20, 30, 255]);
+});
+
+it('refuses CMYK with a color profile', async () => {
+  const photo = sharp(Buffer.from(await createPhotoBytes({ ...SIZE, format: 'png' })));
+  const bytes = new Uint8Array(await photo.withIccProfile('cmyk').toColorspace('cmyk').tiff(LZW).toBuffer());
+  expect(getErrorCode(() => decodeTiff(bytes))).toBe('unsupported-format');
+});
+
 it.each([
   ['an unknown compression', { [TIFF_TAG.compression]: [50000] }],
   ['separate planes', { [TIFF_TAG.planarConfiguration]: [2] }],
@@ -77,6 +88,12 @@ it.each([
   ['CIELAB', { [TIFF_TAG.photometricInterpretation]: [8] }],
 ])('refuses %s', (_variant, fields) => {
   expect(getErrorCode(() => decodeTiff(createOnePixelTiff([1, 2, 3, 4], fields)))).toBe('unsupported-format');
+});
+
+it('refuses an LZW code that is not in the table', () => {
+  const clearCodeThenCode300 = [0x80, 0x4b, 0x00];
+  const bytes = createOnePixelTiff(clearCodeThenCode300, { [TIFF_TAG.compression]: [5] });
+  expect(getErrorCode(() => decodeTiff(bytes))).toBe('file-damaged');
 });
 
 it('refuses a strip that is shorter than its rows', () => {

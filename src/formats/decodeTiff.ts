@@ -7,13 +7,15 @@ import type { PixelBuffer } from '@/domain/media';
 
 import { concatBytes, createDamagedError, encodeAscii } from './image/bytes';
 import { convertToSrgb } from './image/convertToSrgb';
+import { decompressTiffLzw } from './image/decompressTiffLzw';
 import { findEntry, readNumber, readNumbers, type Ifd } from './image/ifd';
 import { readTiffHeader, readTiffPages, STRIP_TAGS, TIFF_TAG } from './image/tiff';
 import { readTiffPixelFormat } from './image/tiffPixelFormat';
 
+const NO_COMPRESSION = 1;
+const LZW_COMPRESSION = 5;
 const CODING_TAGS = [
   TIFF_TAG.bitsPerSample,
-  TIFF_TAG.compression,
   TIFF_TAG.photometricInterpretation,
   TIFF_TAG.fillOrder,
   TIFF_TAG.samplesPerPixel,
@@ -26,10 +28,16 @@ const CODING_TAGS = [
  * Has utif2 decompress one strip or tile as an image of its own. Its directory parser follows cycles
  * and its RGBA conversion ignores associated alpha, so neither is used. 16-bit samples return little-endian.
  */
-function decompressBlock(ifd: Ifd, block: Uint8Array, { width, height }: Size): Uint8Array {
+function decompressBlock(
+  ifd: Ifd,
+  block: Uint8Array,
+  compression: number,
+  { width, height }: Size,
+): Uint8Array {
   const byteOrderMark = encodeAscii(ifd.isLittleEndian ? 'II' : 'MM');
   const fields: [tag: number, values: number[]][] = [
     ...CODING_TAGS.map((tag): [number, number[]] => [tag, readNumbers(ifd, tag)]),
+    [TIFF_TAG.compression, [compression]],
     [TIFF_TAG.imageWidth, [width]],
     [TIFF_TAG.imageLength, [height]],
     [STRIP_TAGS.offsetsTag, [byteOrderMark.length]],
@@ -84,18 +92,21 @@ export function decodeTiff(bytes: Uint8Array): PixelBuffer {
     throw createDamagedError(`The TIFF has ${pixelData.blocks.length} blocks, expected ${blockCount}`);
   }
 
-  const isCompressed = (readNumber(ifd, TIFF_TAG.compression) ?? 1) !== 1;
+  const storedCompression = readNumber(ifd, TIFF_TAG.compression) ?? NO_COMPRESSION;
+  const isLzw = storedCompression === LZW_COMPRESSION;
+  const compression = isLzw ? NO_COMPRESSION : storedCompression;
   const rowLength = Math.ceil((blockSize.width * samplesPerPixel * bitsPerSample) / 8);
   const rgba = new Uint8ClampedArray(width * height * 4);
-  pixelData.blocks.slice(0, blockCount).forEach((block, blockIndex) => {
+  pixelData.blocks.slice(0, blockCount).forEach((storedBlock, blockIndex) => {
     const left = (blockIndex % columnCount) * blockSize.width;
     const top = Math.floor(blockIndex / columnCount) * blockSize.height;
     const visibleWidth = Math.min(blockSize.width, width - left);
     const visibleHeight = Math.min(blockSize.height, height - top);
-    if (!isCompressed && block.length < rowLength * visibleHeight) {
+    const block = isLzw ? decompressTiffLzw(storedBlock, rowLength * visibleHeight) : storedBlock;
+    if (compression === NO_COMPRESSION && block.length < rowLength * visibleHeight) {
       throw createDamagedError(`TIFF block ${blockIndex} is shorter than its rows`);
     }
-    const rows = decompressBlock(ifd, block, blockSize);
+    const rows = decompressBlock(ifd, block, compression, blockSize);
     for (let y = 0; y < visibleHeight; y++) {
       const samples = unpackSamples(rows.subarray(y * rowLength, (y + 1) * rowLength), bitsPerSample);
       const rowOffset = ((top + y) * width + left) * 4;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
 
 import { findText, getErrorCode } from '@test/support/containerFixtures';
 import { createPhotoBytes } from '@test/support/imageFixtures';
@@ -79,13 +80,17 @@ it.each(['jpeg', 'png', 'webp', 'avif'] as const)(
   },
 );
 
-it('decodes or refuses a mutated TIFF', async () => {
-  const bytes = await createPhotoBytes({ ...SIZE, format: 'tiff' });
-  fc.assert(
-    fc.property(mutateBytes(bytes, 3), (mutated) => expectResultOrRefusal(() => decodeTiff(mutated))),
-    PARAMETERS,
-  );
-});
+it.each(['lzw', 'deflate', 'packbits', 'jpeg'] as const)(
+  'decodes or refuses a mutated TIFF with %s compression',
+  async (compression) => {
+    const photo = Buffer.from(await createPhotoBytes({ ...SIZE, format: 'png' }));
+    const bytes = new Uint8Array(await sharp(photo).tiff({ compression }).toBuffer());
+    fc.assert(
+      fc.property(mutateBytes(bytes, 3), (mutated) => expectResultOrRefusal(() => decodeTiff(mutated))),
+      PARAMETERS,
+    );
+  },
+);
 
 it('refuses a TIFF whose directory links to itself', async () => {
   const bytes = stripMetadata(await createPhotoBytes({ ...SIZE, format: 'tiff' }));

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+import sharp from 'sharp';
+
 import { isImageFormat } from '@/domain/fileFormats';
 import { decodeTiff } from '@/formats/decodeTiff';
 import { detectFormat } from '@/formats/detectFormat';
 import { readImageHeader } from '@/formats/readImageHeader';
 import { getErrorCode } from '@test/support/containerFixtures';
-import { readPixels } from '@test/support/imageFixtures';
 
 import { corpusFiles, type CorpusFile } from './manifest';
 
@@ -38,11 +39,17 @@ it.each(images)('refuses the first quarter of $path as truncated', (file) => {
 });
 
 it.each(images.filter(({ format }) => format === 'tiff'))('decodes $path as libvips does', async (file) => {
-  const expected = await readPixels(readBytes(file));
+  // Without an output profile, sharp leaves 16-bit images in Display P3.
+  const expected = await sharp(file.absolutePath)
+    .withIccProfile('srgb')
+    .toColorspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
   const { data } = decodeTiff(readBytes(file));
   const totalDifference = data.reduce(
-    (sum, value, index) => sum + Math.abs(value - (expected.data[index] ?? NaN)),
+    (sum, value, index) => sum + Math.abs(value - (expected[index] ?? NaN)),
     0,
   );
-  expect(totalDifference / expected.data.length).toBeLessThan(1);
+  expect(totalDifference / expected.length).toBeLessThan(1);
 });

@@ -1,8 +1,9 @@
 /** Color conversion for matrix-and-curve ICC profiles: Adobe RGB, Display P3, ProPhoto RGB and their kind. */
 import { AppError } from '@/domain/errors';
 
-import { hasAscii, readAscii, readRange, readUint } from './bytes';
+import { hasAscii, readRange, readUint } from './bytes';
 
+const COLOR_SPACE_OFFSET = 16;
 const TAG_TABLE_OFFSET = 132;
 const TAG_ENTRY_LENGTH = 12;
 const ENCODING_STEP_COUNT = 4095;
@@ -75,12 +76,22 @@ function encodeSrgb(linear: number): number {
   return linear <= 0.0031308 ? 12.92 * linear : 1.055 * linear ** (1 / 2.4) - 0.055;
 }
 
-/** Converts `rgba` in place. Gray and CMYK profiles leave it unchanged; RGB lookup-table profiles throw. */
+/** The three channels of a gray pixel are equal, so the first stands for all. */
+function createGrayTables(profile: Uint8Array): [Float32Array, Float32Array, Float32Array] {
+  const curve = readCurve(readTag(profile, 'kTRC'));
+  const zeros = new Float32Array(256 * 3);
+  return [zeros.map((_, index) => curve(Math.floor(index / 3) / 255)), zeros, zeros];
+}
+
+/** Converts `rgba` in place. Lookup-table profiles, which include all CMYK ones, throw `unsupported-format`. */
 export function convertToSrgb(rgba: Uint8ClampedArray, profile: Uint8Array): void {
-  if (readAscii(profile, 16, 4) !== 'RGB ') return;
-  const redTable = createContributionTable(profile, 'r');
-  const greenTable = createContributionTable(profile, 'g');
-  const blueTable = createContributionTable(profile, 'b');
+  const [redTable, greenTable, blueTable] = hasAscii(profile, 'GRAY', COLOR_SPACE_OFFSET)
+    ? createGrayTables(profile)
+    : [
+        createContributionTable(profile, 'r'),
+        createContributionTable(profile, 'g'),
+        createContributionTable(profile, 'b'),
+      ];
   const encodingTable = Uint8ClampedArray.from(
     { length: ENCODING_STEP_COUNT + 1 },
     (_, step) => encodeSrgb(step / ENCODING_STEP_COUNT) * 255,

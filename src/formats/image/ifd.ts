@@ -10,7 +10,7 @@ import {
   readUint,
 } from './bytes';
 
-export const IFD_TYPE = { short: 3, long: 4, rational: 5 } as const;
+const IFD_TYPE = { short: 3, long: 4, rational: 5 } as const;
 
 /** Bytes a value, indexed by field type. */
 const TYPE_SIZES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];

@@ -58,7 +58,7 @@ const REQUIRED_TAGS = [...DISPLAY_TAGS, ...Object.values(STRIP_TAGS), ...Object.
 const SUBFILE_TYPE_TAG = 254;
 const DNG_VERSION_TAG = 50706;
 const OLD_JPEG_COMPRESSION = 6;
-const JPEG_COMPRESSION = 7;
+export const JPEG_COMPRESSION = 7;
 const DEFAULT_DPI = 72;
 
 export interface TiffPage {
@@ -104,6 +104,15 @@ export function readTiffPages(bytes: Uint8Array): [TiffPage, ...TiffPage[]] {
   return pages;
 }
 
+/** An extra sample of type 0 is not alpha. Old writers omit the tag from RGBA files. */
+export function readAlphaType(ifd: Ifd): 'none' | 'associated' | 'unassociated' {
+  const isRgba =
+    readNumber(ifd, TIFF_TAG.photometricInterpretation) === 2 &&
+    readNumber(ifd, TIFF_TAG.samplesPerPixel) === 4;
+  const extraSampleType = readNumber(ifd, TIFF_TAG.extraSamples) ?? (isRgba ? 2 : 0);
+  return (['none', 'associated', 'unassociated'] as const)[extraSampleType] ?? 'none';
+}
+
 export function readTiffHeader(bytes: Uint8Array): StoredImage {
   const pages = readTiffPages(bytes);
   const { ifd } = pages[0];
@@ -111,7 +120,7 @@ export function readTiffHeader(bytes: Uint8Array): StoredImage {
     width: readNumber(ifd, TIFF_TAG.imageWidth) ?? 0,
     height: readNumber(ifd, TIFF_TAG.imageLength) ?? 0,
     orientation: readIfdOrientation(ifd),
-    hasAlphaChannel: Boolean(findEntry(ifd, TIFF_TAG.extraSamples)),
+    hasAlphaChannel: readAlphaType(ifd) !== 'none',
     isHdr: false,
     frameCount: pages.length,
   };

@@ -1,15 +1,13 @@
 import { AppError } from '@/domain/errors';
 
 import { readNumber, readNumbers, type Ifd } from './ifd';
-import { TIFF_TAG } from './tiff';
+import { JPEG_COMPRESSION, readAlphaType, TIFF_TAG } from './tiff';
 
 const PHOTOMETRIC = { whiteIsZero: 0, blackIsZero: 1, rgb: 2, palette: 3, cmyk: 5, yCbCr: 6 } as const;
 const COLOR_SAMPLE_COUNTS: Record<number, number> = { 0: 1, 1: 1, 2: 3, 3: 1, 5: 4, 6: 3 };
 const FAX_COMPRESSIONS = [2, 3, 4];
-const JPEG_COMPRESSION = 7;
 /** None, LZW, Deflate (two codes) and PackBits. */
 const LOSSLESS_COMPRESSIONS = [1, 5, 8, 32946, 32773];
-const ASSOCIATED_ALPHA = 1;
 
 export interface TiffPixelFormat {
   bitsPerSample: number;
@@ -75,8 +73,8 @@ export function readTiffPixelFormat(ifd: Ifd): TiffPixelFormat {
 
   const maxSample = 2 ** bitsPerSample - 1;
   const colorSampleCount = COLOR_SAMPLE_COUNTS[photometric] ?? 1;
-  const hasAlpha = samplesPerPixel > colorSampleCount;
-  const isPremultiplied = hasAlpha && readNumber(ifd, TIFF_TAG.extraSamples) === ASSOCIATED_ALPHA;
+  const hasAlpha = samplesPerPixel > colorSampleCount && readAlphaType(ifd) !== 'none';
+  const isPremultiplied = hasAlpha && readAlphaType(ifd) === 'associated';
   const channelStep = colorSampleCount === 1 ? 0 : 1;
   const colorMap = readNumbers(ifd, TIFF_TAG.colorMap);
   assertSupported(

@@ -17,9 +17,9 @@ function encodeFullBox(type: string, payload: Parts, { version = 0, flags = 0 } 
 }
 
 function encodeItemInfos(items: HeifItem[]): Parts {
-  const protectionIndexAndName = (type: string): Uint8Array => encodeAscii(`\0\0${type}\0`);
+  // Each entry has protection index 0 before its type and an empty name after it.
   const entries = items.flatMap(({ id, type, isHidden }) =>
-    encodeFullBox('infe', [encodeUint(id, 2), protectionIndexAndName(type)], {
+    encodeFullBox('infe', [encodeUint(id, 2), encodeAscii(`\0\0${type}\0`)], {
       version: 2,
       flags: Number(isHidden),
     }),
