@@ -83,10 +83,70 @@ describe.each(corpusImages.filter(({ format }) => format !== 'bmp'))(
       expect(coordinates !== null).toBe(hasGps && !isLocationRedacted);
     });
 
-    it('leaves the pixels unchanged', async () => {
-      const output = await createOutput();
-      const result = copyExif(readBytes('heic/iphone-se-blossom-gps-rotated.heic'), output);
-      expect(await hashDisplayedPixels(result)).toBe(await hashDisplayedPixels(output));
+    it('reports only the color profile and orientation afterwards', () => {
+      const { colorProfileName, orientation } = readMetadata(readBytes(path));
+      expect(readMetadata(stripMetadata(readBytes(path)))).toMatchObject({
+        groups: { location: [], camera: [], date: [], other: [] },
+        hasGainMap: false,
+        hasMotionVideo: false,
+        colorProfileName,
+        orientation,
+      });
     });
   },
 );
+
+it.each(corpusImages.filter(({ format }) => format === 'bmp'))('passes $path through', ({ path }) => {
+  const bytes = readBytes(path);
+  expect(stripMetadata(bytes)).toBe(bytes);
+});
+
+it('removes the video of the Pixel motion photo', () => {
+  const bytes = readBytes('jpeg/pixel-8a-motion-photo-gps.jpg');
+  expect([readMetadata(bytes).hasMotionVideo, findText(stripMetadata(bytes), 'ftyp')]).toEqual([true, -1]);
+});
+
+it.each(corpusImages.filter(({ path }) => /gain-map|ultra-hdr/.test(path)))(
+  'reports the gain map of $path',
+  ({ path }) => {
+    expect(readMetadata(readBytes(path)).hasGainMap).toBe(true);
+  },
+);
+
+describe.each(['jpeg', 'png', 'webp', 'heic'] as const)('keeping metadata in a %s', (format) => {
+  const createOutput = async () =>
+    stripMetadata(
+      format === 'heic'
+        ? readBytes('heic/rgba-8-bit-alpha.heic')
+        : await createPhotoBytes({ width: 64, height: 48, format }),
+    );
+
+  it.each([
+    'heic/iphone-se-blossom-gps-rotated.heic',
+    'photos/iphone-5-flowers-gps-orientation-3.jpg',
+    'tiff/thermal-16-bit-gps.tiff',
+    'webp/exif-gps-icc.webp',
+  ])('carries the position and camera of %s, with the geometry of the output', async (path) => {
+    const output = await createOutput();
+    const { width, height } = readImageHeader(output);
+    const sourceTags = runExiftool(readBytes(path));
+
+    const tags = runExiftool(copyExif(readBytes(path), output));
+
+    const carriedNames = ['GPS:GPSLatitude', 'GPS:GPSLongitude', 'IFD0:Model', 'ExifIFD:DateTimeOriginal'];
+    expect(carriedNames.map((name) => tags[name])).toEqual(carriedNames.map((name) => sourceTags[name]));
+    expect(tags).toMatchObject({
+      'GPS:GPSLatitude': expect.any(Number),
+      'IFD0:Orientation': 1,
+      'ExifIFD:ExifImageWidth': width,
+      'ExifIFD:ExifImageHeight': height,
+    });
+    expect(Object.keys(tags).filter((name) => /^IFD1|Warning/.test(name))).toEqual([]);
+  });
+
+  it('leaves the pixels unchanged', async () => {
+    const output = await createOutput();
+    const result = copyExif(readBytes('heic/iphone-se-blossom-gps-rotated.heic'), output);
+    expect(await hashDisplayedPixels(result)).toBe(await hashDisplayedPixels(output));
+  });
+});
