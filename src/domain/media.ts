@@ -56,3 +56,12 @@ export type MediaInput = ImageInput | VideoInput;
 export interface PixelBuffer extends Size {
   data: Uint8Array;
 }
+
+/** A file that `ImageCodec` decodes, with its displayed size. */
+export interface ImageSource extends Size {
+  uri: string;
+}
+
+export function getImageSource(input: ImageInput): ImageSource {
+  return { uri: input.decodableUri, width: input.width, height: input.height };
+}

@@ -70,13 +70,11 @@ export function createNodeFileStore(): TestFileStore {
     deletePath: async (uri) => fs.rmSync(toPath(uri), { recursive: true, force: true }),
     async listDirectory(uri) {
       if (!fs.existsSync(toPath(uri))) return [];
-      return fs
-        .readdirSync(toPath(uri), { withFileTypes: true })
-        .map((entry) => ({
-          name: entry.name,
-          uri: joinUri(uri, entry.name),
-          isDirectory: entry.isDirectory(),
-        }));
+      return fs.readdirSync(toPath(uri), { withFileTypes: true }).map((entry) => ({
+        name: entry.name,
+        uri: joinUri(uri, entry.name),
+        isDirectory: entry.isDirectory(),
+      }));
     },
     getFreeByteCount: async () => (store.isDiskFull ? 0 : FREE_BYTE_COUNT),
   };

@@ -32,8 +32,8 @@ export interface FrameSequencePlan extends Size {
 
 /**
  * Executes plans and decides nothing. A failed or aborted call deletes its partial output. Failures:
- * `unsupported-codec`, `encode-failed`, `not-enough-space`, `cancelled`, and `interrupted` when the
- * system stops the encoder in the background.
+ * `file-unreadable`, `unsupported-codec`, `encode-failed`, `encoder-stalled`, `not-enough-space`,
+ * `cancelled`, and `interrupted` when the system stops the encoder in the background.
  */
 export interface VideoCodec {
   readInfo(uri: string): Promise<VideoInfo>;

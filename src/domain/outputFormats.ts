@@ -1,0 +1,17 @@
+import type { ImageInput } from './media';
+
+/** The formats that an edit offers. Convert offers the rest. */
+export const EDIT_FORMATS = ['jpeg', 'png', 'webp'] as const;
+
+export type EditFormat = (typeof EDIT_FORMATS)[number];
+
+/** An edit keeps a JPG, PNG or WebP as it is; anything else becomes JPG, or PNG when it has alpha. */
+export function getEditFormat(input: ImageInput): EditFormat {
+  const keptFormat = EDIT_FORMATS.find((format) => format === input.format);
+  return keptFormat ?? (input.hasAlpha ? 'png' : 'jpeg');
+}
+
+/** For a result with transparent areas of its own, such as rounded corners. */
+export function getTransparentEditFormat(input: ImageInput): EditFormat {
+  return input.format === 'webp' ? 'webp' : 'png';
+}

@@ -1,0 +1,97 @@
+import {
+  AlphaType,
+  BlendMode,
+  ColorType,
+  ImageFormat,
+  Skia,
+  type SkPicture,
+} from '@shopify/react-native-skia';
+
+import type { Device } from '@/domain/device/Device';
+import { AppError } from '@/domain/errors';
+import type { Size } from '@/domain/geometry';
+import type { PixelBuffer } from '@/domain/media';
+import type { EditFormat } from '@/domain/outputFormats';
+import { contentColors } from '@/theme/tokens';
+
+import { recordScene, type Scene } from './scene';
+
+interface SkiaEncoding {
+  format: ImageFormat;
+  quality: number;
+}
+
+const SKIA_FORMATS = { jpeg: ImageFormat.JPEG, png: ImageFormat.PNG, webp: ImageFormat.WEBP };
+
+/** Skia switches WebP to lossless at quality 100, which multiplies the size of a photo. */
+const MAX_LOSSY_WEBP_QUALITY = 99;
+
+/** Returns the encoded file, or RGBA pixels when `encoding` is null. A CPU surface has no texture size limit. */
+function rasterizePicture(picture: SkPicture, size: Size, encoding: SkiaEncoding | null): Uint8Array | null {
+  'worklet';
+  const surface = Skia.Surface.Make(size.width, size.height);
+  if (!surface) return null;
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('transparent'));
+  canvas.drawPicture(picture);
+  const image = surface.makeImageSnapshot();
+  try {
+    if (encoding) return image.encodeToBytes(encoding.format, encoding.quality);
+    const imageInfo = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+    return image.readPixels(0, 0, imageInfo) as Uint8Array | null;
+  } finally {
+    image.dispose();
+    surface.dispose();
+  }
+}
+
+async function rasterizeScene(
+  device: Device,
+  scene: Scene,
+  encoding: SkiaEncoding | null,
+): Promise<Uint8Array> {
+  const { width, height } = scene.size;
+  const picture = recordScene(scene);
+  try {
+    const bytes = await device.renderExecutor.run(rasterizePicture, picture, { width, height }, encoding);
+    if (!bytes) throw new AppError('encode-failed', `Skia could not render ${width} × ${height} pixels`);
+    return bytes;
+  } finally {
+    picture.dispose();
+  }
+}
+
+/** Returns `scene` composited on white. */
+export function flattenScene(scene: Scene): Scene {
+  return {
+    size: scene.size,
+    draw(canvas, disposeLater) {
+      const saveCount = canvas.save();
+      scene.draw(canvas, disposeLater);
+      canvas.restoreToCount(saveCount);
+      canvas.drawColor(Skia.Color(contentColors.white), BlendMode.DstOver);
+    },
+  };
+}
+
+/** Renders off the JavaScript thread. */
+export async function readScenePixels(device: Device, scene: Scene): Promise<PixelBuffer> {
+  return {
+    width: scene.size.width,
+    height: scene.size.height,
+    data: await rasterizeScene(device, scene, null),
+  };
+}
+
+/** Renders and encodes off the JavaScript thread. `quality` is 1 to 100. A JPEG is composited on white. */
+export function encodeScene(
+  device: Device,
+  scene: Scene,
+  format: EditFormat,
+  quality: number,
+): Promise<Uint8Array> {
+  return rasterizeScene(device, format === 'jpeg' ? flattenScene(scene) : scene, {
+    format: SKIA_FORMATS[format],
+    quality: format === 'webp' ? Math.min(quality, MAX_LOSSY_WEBP_QUALITY) : quality,
+  });
+}

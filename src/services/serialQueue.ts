@@ -1,0 +1,15 @@
+export interface SerialQueue {
+  /** Runs `task` after every earlier task has settled. */
+  enqueue<Result>(task: () => Promise<Result>): Promise<Result>;
+}
+
+export function createSerialQueue(): SerialQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return {
+    enqueue(task) {
+      const result = lastTask.then(task);
+      lastTask = result.catch(() => undefined);
+      return result;
+    },
+  };
+}
