@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAccent } from '@/hooks/useSetting';
+import { colors, getTintColor } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import type { ChoiceProps } from './ChipGroup';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** Two to four modes that share the width. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const accent = useAccent();
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-2xl bg-surface px-1">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? accent : colors.secondary;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            testID={option.testID}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 min-w-11 flex-auto py-1"
+          >
+            <View
+              className="grow flex-row items-center justify-center gap-1.5 rounded-xl px-2"
+              style={isSelected && { backgroundColor: getTintColor(accent) }}
+            >
+              {option.icon && <Icon name={option.icon} size={16} color={color} />}
+              <AppText variant="chip" color={color} className="shrink text-center" numberOfLines={2}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
