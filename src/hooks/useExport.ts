@@ -54,16 +54,22 @@ export function useDelivery(
 /** Exports the current tool's `outputs`. */
 export function useExport(outputs: Output[]): ExportControls {
   const services = useServices();
-  const { toolId } = useToolSession();
+  const { toolId, markResultExported } = useToolSession();
   const [savedIds, setSavedIds] = useState<string[]>([]);
   const unsavedOutputs = outputs.filter((output) => !savedIds.includes(output.id));
 
-  const delivery = useDelivery(async (destination) => {
+  async function deliverOutputs(destination: Destination): Promise<boolean> {
     if (destination !== 'photos') return exportOutputs(services, toolId, outputs, destination);
     await exportOutputs(services, toolId, unsavedOutputs, destination, (id) =>
       setSavedIds((ids) => [...ids, id]),
     );
     return true;
+  }
+
+  const delivery = useDelivery(async (destination) => {
+    const isDelivered = await deliverOutputs(destination);
+    if (isDelivered) markResultExported();
+    return isDelivered;
   });
 
   return { ...delivery, isSavedToPhotos: outputs.length > 0 && unsavedOutputs.length === 0 };

@@ -4,6 +4,9 @@ import type { JobEvent, JobState } from '@/domain/jobReducer';
 import type { ToolId } from '@/domain/toolIds';
 import type { RejectedFile } from '@/services/importMedia';
 
+/** Runs in place of an action that would discard the editor's work, and calls `proceed` if the user agrees. */
+export type DiscardInterceptor = (proceed: () => void) => void;
+
 /** What the tool screen shares with the editor inside it. */
 export interface ToolSession {
   toolId: ToolId;
@@ -18,6 +21,11 @@ export interface ToolSession {
   clearInputs: (() => void) | null;
   /** Mounts the editor afresh, with its default options. */
   resetEditor(): void;
+  /** The current result has been saved or shared. */
+  isResultExported: boolean;
+  markResultExported(): void;
+  /** Applies to `clearInputs` and `resetEditor`. */
+  setDiscardInterceptor(interceptor: DiscardInterceptor | null): void;
 }
 
 export const ToolSessionContext = createContext<ToolSession | null>(null);
