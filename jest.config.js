@@ -13,7 +13,7 @@ const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/setupTests.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/setupExpoVideo.ts', '<rootDir>/test/setup/setupTests.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/emptyStylesheet.js' },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   transformIgnorePatterns: [
