@@ -1,7 +1,8 @@
 import { createTestDevice, type TestDevice } from '@test/device/createTestDevice';
 import type { NamedBytes } from '@test/device/fakeExchange';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 
 import type { ToolId } from '@/domain/toolIds';
 import { ServicesProvider } from '@/providers/ServicesProvider';
@@ -12,20 +13,31 @@ jest.dontMock('react-native-reanimated');
 /** Launches the real routes on `device`. Launching again on the same device is a restart of the app. */
 export async function renderApp(initialUrl = '/', existingDevice?: TestDevice): Promise<TestDevice> {
   const device = existingDevice ?? (await createTestDevice());
-  renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }) => <ServicesProvider device={device}>{children}</ServicesProvider>,
-  });
-  // renderRouter turns on fake timers, which would stall the real codecs.
-  await act(async () => void jest.runOnlyPendingTimers());
-  jest.useRealTimers();
+  // Not renderRouter, whose fake timers would stall the real codecs.
+  render(
+    <ServicesProvider device={device}>
+      <ExpoRoot context={getMockContext('./app')} location={initialUrl} />
+    </ServicesProvider>,
+  );
   await screen.findAllByRole('heading');
   return device;
 }
 
+export function isControlEnabled(testId: string): boolean {
+  const control = screen.queryByTestId(testId);
+  return control !== null && !control.props.accessibilityState?.disabled;
+}
+
+/** Polls with a query that does not throw, because a failed `getBy` formats the whole tree. */
+async function waitForControl(testId: string): Promise<void> {
+  await waitFor(() => {
+    if (!isControlEnabled(testId)) throw new Error(`The control ${testId} is absent or disabled`);
+  });
+}
+
 /** Waits until the control exists and is enabled, then presses it. */
 export async function pressControl(testId: string): Promise<void> {
-  await waitFor(() => expect(screen.getByTestId(testId)).toBeEnabled());
+  await waitForControl(testId);
   fireEvent.press(screen.getByTestId(testId));
 }
 
@@ -55,7 +67,7 @@ export async function openTool(
 }
 
 export async function waitForOutput(): Promise<void> {
-  await waitFor(() => expect(screen.getByTestId('save-to-files')).toBeEnabled());
+  await waitForControl('save-to-files');
 }
 
 /** Presses Save to Files once the result is current, and returns every file that arrived. */

@@ -48,8 +48,9 @@ export function ToolLayout({
   const inputs = task?.steps.flatMap((step) => step.inputs);
   const isManual = task ? task.start === 'manual' : startLabel !== undefined;
   const isLocked = isManual && status === 'processing';
-  const dropsFrames =
-    !task?.usesAllFrames && inputs?.some((input) => input.kind === 'image' && input.frameCount > 1);
+  const multiFrameNames = (task?.usesAllFrames ? [] : (inputs ?? []))
+    .filter((input) => input.kind === 'image' && input.frameCount > 1)
+    .map((input) => input.name);
   const latestOutputs = (status === 'done' ? job.items : job.previousItems).flatMap((item) => item.outputs);
   const offersPhotos = latestOutputs.every(({ format }) => isImageFormat(format) || isVideoFormat(format));
   if (isConfirmingCancel && status !== 'processing') setIsConfirmingCancel(false);
@@ -102,7 +103,13 @@ export function ToolLayout({
         summary={<JobSummary job={job} detail={summaryDetail} onCancel={() => setIsConfirmingCancel(true)} />}
         footer={renderFooter()}
       >
-        {dropsFrames && <Notice tone="warning" testID="first-frame-notice" message={t('input.firstFrame')} />}
+        {multiFrameNames.length > 0 && (
+          <Notice
+            tone="warning"
+            testID="first-frame-notice"
+            message={t('input.firstFrame', { names: multiFrameNames.join(', ') })}
+          />
+        )}
         <View
           className="gap-2.5"
           aria-hidden={isLocked}

@@ -9,7 +9,7 @@ import type { ChoiceProps } from './ChipGroup';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Two to four modes that share the width. */
+/** A few short choices that share the width. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
             className="min-h-11 min-w-11 flex-auto py-1"
           >
             <View
-              className="grow flex-row items-center justify-center gap-1.5 rounded-xl px-2"
+              className="grow flex-row items-center justify-center gap-1.5 rounded-xl px-1.5"
               style={isSelected && { backgroundColor: getTintColor(accent) }}
             >
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
