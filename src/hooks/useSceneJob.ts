@@ -26,7 +26,7 @@ export interface SceneJob {
  * `addsAlpha` the default format is one that stores transparency.
  */
 export function useSceneJob(
-  createScene: SceneFactory | null,
+  createScene: ((image: SkImage, input: ImageInput) => Scene | Promise<Scene>) | null,
   nameSuffix: string,
   addsAlpha = false,
 ): SceneJob {
@@ -44,7 +44,7 @@ export function useSceneJob(
     () =>
       createScene &&
       createBatchTask(inputs, async (context, input) => {
-        const scene = createScene(await context.imageCache.getSkiaImage(input), input);
+        const scene = await createScene(await context.imageCache.getSkiaImage(input), input);
         const file = await renderScene(context, scene, { format: getFormat(input), quality });
         return { ...file, baseName: createOutputBaseName(input.name, nameSuffix) };
       }),

@@ -83,6 +83,16 @@ export async function readScenePixels(device: Device, scene: Scene): Promise<Pix
   };
 }
 
+/** Blocks the calling thread, so use it only for a scene that renders within a frame or two. */
+export function readScenePixelsSync(scene: Scene): PixelBuffer {
+  const { width, height } = scene.size;
+  const picture = recordScene(scene);
+  const data = rasterizePicture(picture, { width, height }, null);
+  picture.dispose();
+  if (!data) throw new AppError('unexpected', `Skia could not render ${width} × ${height} pixels`);
+  return { width, height, data };
+}
+
 /** Renders and encodes off the JavaScript thread. `quality` is 1 to 100. A JPEG is composited on white. */
 export function encodeScene(
   device: Device,

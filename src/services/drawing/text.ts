@@ -3,6 +3,7 @@ import {
   TextAlign,
   type SkPaint,
   type SkParagraph,
+  type SkTypeface,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
@@ -21,14 +22,18 @@ export interface DrawingTextStyle {
 
 const fontProviders = new WeakMap<FontReader, Promise<SkTypefaceFontProvider>>();
 
+export async function loadTypeface(fontReader: FontReader, font: DrawingFont): Promise<SkTypeface> {
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
+    Skia.Data.fromBytes(await fontReader.readFont(font)),
+  );
+  if (!typeface) throw new AppError('unexpected', `Skia could not parse the font ${font}`);
+  return typeface;
+}
+
 async function createFontProvider(fontReader: FontReader): Promise<SkTypefaceFontProvider> {
   const provider = Skia.TypefaceFontProvider.Make();
   for (const font of DRAWING_FONTS) {
-    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
-      Skia.Data.fromBytes(await fontReader.readFont(font)),
-    );
-    if (!typeface) throw new AppError('unexpected', `Skia could not parse the font ${font}`);
-    provider.registerFont(typeface, font);
+    provider.registerFont(await loadTypeface(fontReader, font), font);
   }
   return provider;
 }
