@@ -43,6 +43,8 @@ export interface ImageInput extends ImportedFile, ImageHeader {
   decodableUri: string;
   /** At least one pixel is not opaque. */
   hasAlpha: boolean;
+  /** The quality, 1 to 100, at which a JPG was encoded. */
+  jpegQuality?: number;
 }
 
 export interface VideoInput extends ImportedFile, VideoInfo {

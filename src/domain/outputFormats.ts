@@ -11,6 +11,14 @@ export function getEditFormat(input: ImageInput): EditFormat {
   return keptFormat ?? (input.hasAlpha ? 'png' : 'jpeg');
 }
 
+/** Below this quality, a second encoding adds visible artifacts. */
+const MIN_EDIT_QUALITY = 60;
+
+/** Limits `defaultQuality` to that of a JPG input: a higher one enlarges the file and restores no detail. */
+export function getEditQuality({ jpegQuality = 100 }: ImageInput, defaultQuality: number): number {
+  return Math.min(defaultQuality, Math.max(MIN_EDIT_QUALITY, jpegQuality));
+}
+
 /** For a result with transparent areas of its own, such as rounded corners. */
 export function getTransparentEditFormat(input: ImageInput): EditFormat {
   return input.format === 'webp' ? 'webp' : 'png';

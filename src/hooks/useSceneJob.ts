@@ -3,7 +3,12 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { createOutputBaseName } from '@/domain/fileNames';
 import type { ImageInput } from '@/domain/media';
-import { getEditFormat, getTransparentEditFormat, type EditFormat } from '@/domain/outputFormats';
+import {
+  getEditFormat,
+  getEditQuality,
+  getTransparentEditFormat,
+  type EditFormat,
+} from '@/domain/outputFormats';
 import type { Scene } from '@/services/drawing/scene';
 import { renderScene } from '@/services/encodeImage';
 import { createBatchTask } from '@/services/jobTask';
@@ -45,7 +50,10 @@ export function useSceneJob(
       createScene &&
       createBatchTask(inputs, async (context, input) => {
         const scene = await createScene(await context.imageCache.getSkiaImage(input), input);
-        const file = await renderScene(context, scene, { format: getFormat(input), quality });
+        const file = await renderScene(context, scene, {
+          format: getFormat(input),
+          quality: getEditQuality(input, quality),
+        });
         return { ...file, baseName: createOutputBaseName(input.name, nameSuffix) };
       }),
     [inputs, createScene, getFormat, quality, nameSuffix],

@@ -4,6 +4,7 @@ import { assertInputSize } from '@/domain/limits';
 import type { ImageHeader, ImageInput, PixelBuffer } from '@/domain/media';
 import { joinUri } from '@/domain/uris';
 import { readImageHeader } from '@/formats/readImageHeader';
+import { readJpegQuality } from '@/formats/readJpegQuality';
 import { stripMetadata } from '@/formats/stripMetadata';
 
 import { createSkiaImage } from './decodeImage';
@@ -88,5 +89,6 @@ export async function importImage(
 
   // Screenshots often have an alpha channel in which every pixel is opaque.
   const hasAlpha = header.hasAlphaChannel && hasTransparentPixel(reducedPixels);
-  return { ...header, kind: 'image', decodableUri, thumbnailUri, hasAlpha };
+  const jpegQuality = header.format === 'jpeg' ? readJpegQuality(bytes) : undefined;
+  return { ...header, kind: 'image', decodableUri, thumbnailUri, hasAlpha, jpegQuality };
 }
