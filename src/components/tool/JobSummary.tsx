@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -16,11 +16,12 @@ import { OutputSummary } from './OutputSummary';
 interface JobSummaryProps {
   job: Job;
   detail?: string;
+  resultSummary?: ReactNode;
   onCancel(): void;
 }
 
 /** What stands between the preview and the controls: the batch, and the result, the progress or the error. */
-export function JobSummary({ job, detail, onCancel }: JobSummaryProps): ReactElement {
+export function JobSummary({ job, detail, resultSummary, onCancel }: JobSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { jobState, selectedIndex } = useToolSession();
@@ -29,7 +30,8 @@ export function JobSummary({ job, detail, onCancel }: JobSummaryProps): ReactEle
   const isBatch = task !== null && task.steps.length > 1 && task.steps.length === jobState.inputs.length;
   const selectedItemError = isBatch && status === 'done' ? job.items[selectedIndex]?.error : null;
 
-  function renderState(): ReactElement {
+  function renderState(): ReactNode {
+    if (status === 'done' && resultSummary) return resultSummary;
     if (error) {
       return (
         <Notice

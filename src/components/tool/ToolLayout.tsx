@@ -25,6 +25,8 @@ interface ToolLayoutProps {
   children?: ReactNode;
   /** Appended to the summary's second line. */
   summaryDetail?: string;
+  /** Replaces the size comparison once the job is done. */
+  resultSummary?: ReactNode;
   /** The start button of a manual task. Giving it also shows the button, disabled, while the task is null. */
   startLabel?: string;
   /** Buttons beside the menu, such as undo and redo. */
@@ -37,6 +39,7 @@ export function ToolLayout({
   preview,
   children,
   summaryDetail,
+  resultSummary,
   startLabel,
   headerActions,
 }: ToolLayoutProps): ReactElement {
@@ -100,7 +103,14 @@ export function ToolLayout({
             {isLocked && <ProgressOverlay progress={job.progress} />}
           </>
         }
-        summary={<JobSummary job={job} detail={summaryDetail} onCancel={() => setIsConfirmingCancel(true)} />}
+        summary={
+          <JobSummary
+            job={job}
+            detail={summaryDetail}
+            resultSummary={resultSummary}
+            onCancel={() => setIsConfirmingCancel(true)}
+          />
+        }
         footer={renderFooter()}
       >
         {multiFrameNames.length > 0 && (

@@ -12,6 +12,7 @@ const SHAPE_BOUNDS = { x: 0, y: 0, width: 30, height: 26 };
 export interface RatioChoice<Value> extends Choice<Value> {
   /** Width divided by height. Omit it, and give an `icon`, for a choice such as Free. */
   ratio?: number;
+  caption?: string;
 }
 
 export const COMMON_RATIOS = [
