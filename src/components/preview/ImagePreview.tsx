@@ -20,10 +20,12 @@ interface ImagePreviewProps {
   source: ImageSource;
   /** Adds the before/after handle. `pending` keeps the last result on screen until the next arrives. */
   resultSource?: ImageSource | 'pending' | null;
+  /** Shown when `source` cannot be decoded. */
+  fallback?: ReactElement;
 }
 
 /** Shows image files, and decodes them in more detail once the user zooms in. */
-export function ImagePreview({ source, resultSource = null }: ImagePreviewProps): ReactElement {
+export function ImagePreview({ source, resultSource = null, fallback }: ImagePreviewProps): ReactElement {
   const [maxSide, setMaxSide] = useState(PREVIEW_SIDE_PX);
   const original = usePreviewImage(source, maxSide);
   const originalScene = useImageScene(original.value);
@@ -31,6 +33,7 @@ export function ImagePreview({ source, resultSource = null }: ImagePreviewProps)
   const resultScene = useImageScene(resultSource ? result.value : null);
   const loadDetail = useCallback(() => setMaxSide(ZOOMED_SIDE_PX), []);
 
+  if (original.error && fallback) return fallback;
   if (!originalScene) return <PreviewPlaceholder hasFailed={original.error !== null} />;
   return (
     <ScenePreview
