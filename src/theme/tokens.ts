@@ -54,6 +54,9 @@ export const contentColors = {
   pink: '#ec4899',
 } as const;
 
+/** The four greens of Pixel Art's handheld console palette. */
+export const handheldPalette = ['#0f2a16', '#3a6634', '#86a846', '#d8e8a0'] as const;
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
