@@ -1,0 +1,71 @@
+type NativeLibrary = [name: string, license: string, notice: string];
+
+/**
+ * What Gradle and CocoaPods link, and what Skia and React Native compile in. npm knows none of these,
+ * so compare the list with `gradlew :app:dependencies` and Podfile.lock after an upgrade.
+ */
+export const NATIVE_LIBRARIES: NativeLibrary[] = [
+  ['Android Image Cropper', 'Apache-2.0', 'Copyright Arthur Teplitzki and the CanHub contributors'],
+  ['AndroidSVG', 'Apache-2.0', 'Copyright Paul LeBeau, Cave Rock Software Ltd.'],
+  [
+    'AndroidX (Core, ExifInterface, HeifWriter, Media3 and others)',
+    'Apache-2.0',
+    'Copyright The Android Open Source Project',
+  ],
+  ['APNG4Android', 'Apache-2.0', 'Copyright Zhou Pengfei'],
+  ['Boost', 'BSL-1.0', 'Distributed under the Boost Software License, Version 1.0.'],
+  ['Brotli', 'MIT', 'Copyright (c) The Brotli Authors'],
+  ['dav1d', 'BSD-2-Clause', 'Copyright (c) VideoLAN and dav1d authors'],
+  ['double-conversion', 'BSD-3-Clause', 'Copyright the V8 project authors'],
+  [
+    'Expat',
+    'MIT',
+    'Copyright (c) Thai Open Source Software Center Ltd, Clark Cooper and the Expat maintainers',
+  ],
+  ['fast_float', 'MIT', 'Copyright (c) The fast_float authors'],
+  ['fbjni', 'Apache-2.0', 'Copyright (c) Meta Platforms, Inc. and affiliates'],
+  ['fmt', 'MIT', 'Copyright (c) Victor Zverovich and {fmt} contributors'],
+  ['Folly', 'Apache-2.0', 'Copyright (c) Meta Platforms, Inc. and affiliates'],
+  ['FreeType', 'FTL', 'Portions of this software are copyright © The FreeType Project. All rights reserved.'],
+  ['Fresco', 'MIT', 'Copyright (c) Meta Platforms, Inc. and affiliates'],
+  ['Glide', 'BSD-2-Clause', 'Copyright Google, Inc. All rights reserved.'],
+  ['Glide Transformations', 'Apache-2.0', 'Copyright Wasabeef'],
+  ['glog', 'BSD-3-Clause', 'Copyright (c) Google Inc.'],
+  [
+    'Google ML Kit (Android)',
+    'ML Kit Terms of Service',
+    'Copyright Google LLC. Used under the ML Kit Terms of Service; it is not open source.',
+  ],
+  [
+    'HarfBuzz',
+    'MIT-Modern-Variant',
+    'Copyright © Google, Inc., Red Hat, Inc., Behdad Esfahbod and the other HarfBuzz authors',
+  ],
+  ['Hermes', 'MIT', 'Copyright (c) Meta Platforms, Inc. and affiliates'],
+  ['Ionicons', 'MIT', 'Copyright (c) Ionic'],
+  ['Kotlin and kotlinx.coroutines', 'Apache-2.0', 'Copyright JetBrains s.r.o. and Kotlin contributors'],
+  ['libavif', 'BSD-2-Clause', 'Copyright Joe Drago. All rights reserved.'],
+  ['libgrapheme', 'ISC', 'Copyright Laslo Hunhold'],
+  [
+    'libjpeg-turbo',
+    'BSD-3-Clause',
+    'Copyright (C) D. R. Commander and Viktor Szathmáry. This software is based in part on the work of the Independent JPEG Group.',
+  ],
+  [
+    'libpng',
+    'libpng-2.0',
+    'Copyright (c) The PNG Reference Library Authors. Used under the PNG Reference Library License, version 2.',
+  ],
+  ['libwebp', 'BSD-3-Clause', 'Copyright (c) Google Inc. All rights reserved.'],
+  ['Material Components for Android', 'Apache-2.0', 'Copyright The Android Open Source Project'],
+  ['MMKV', 'BSD-3-Clause', 'Copyright (C) THL A29 Limited, a Tencent company. All rights reserved.'],
+  ['OkHttp and Okio', 'Apache-2.0', 'Copyright Square, Inc.'],
+  ['SDWebImage and its coders', 'MIT', 'Copyright (c) Olivier Poitrey and the SDWebImage contributors'],
+  ['Skia', 'BSD-3-Clause', 'Copyright (c) Google Inc. All rights reserved.'],
+  ['SocketRocket', 'BSD-3-Clause', 'Copyright (c) Facebook, Inc. All rights reserved.'],
+  ['SoLoader', 'Apache-2.0', 'Copyright (c) Meta Platforms, Inc. and affiliates'],
+  ['SQLite', 'Public domain', 'The authors of SQLite have dedicated it to the public domain.'],
+  ['Wuffs', 'Apache-2.0', 'Copyright The Wuffs Authors'],
+  ['Yoga', 'MIT', 'Copyright (c) Meta Platforms, Inc. and affiliates'],
+  ['zlib', 'Zlib', 'Copyright (C) Jean-loup Gailly and Mark Adler. Used under the zlib License.'],
+];
