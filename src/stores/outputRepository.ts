@@ -5,11 +5,14 @@ import { TOOL_IDS } from '@/domain/toolIds';
 
 import { createTable, type StoredRow, type Table } from './table';
 
+/** The largest value that `Date` represents. */
+const MAX_TIMESTAMP_MS = 8.64e15;
+
 const outputRecordSchema = z.object({
   id: z.string(),
   toolId: z.enum(TOOL_IDS),
   /** Milliseconds since the epoch. */
-  createdAt: z.number(),
+  createdAt: z.number().min(0).max(MAX_TIMESTAMP_MS),
   inputName: z.string(),
   /** Relative to the document directory, because the iOS container path changes on update. */
   outputPath: z.string(),
@@ -25,13 +28,17 @@ const totalsSchema = z.object({ recordCount: z.number(), byteCount: z.number() }
 
 export type OutputRecord = z.infer<typeof outputRecordSchema>;
 
+export type OutputTotals = z.infer<typeof totalsSchema>;
+
 export interface OutputRepository extends Pick<Table<OutputRecord>, 'revision' | 'listIds' | 'deleteRow'> {
   /** A second export of the same result keeps its record, and can only turn `savedToPhotos` on. */
   upsertRecord(record: OutputRecord): Promise<void>;
+  markSavedToPhotos(id: string): Promise<void>;
+  deleteAllRows(): Promise<void>;
   getRecord(id: string): Promise<OutputRecord | null>;
   /** Newest first. */
   listRecords(limit: number, offset: number): Promise<StoredRow<OutputRecord>[]>;
-  getTotals(): Promise<z.infer<typeof totalsSchema>>;
+  getTotals(): Promise<OutputTotals>;
 }
 
 export function createOutputRepository(database: Database): OutputRepository {
@@ -64,6 +71,8 @@ export function createOutputRepository(database: Database): OutputRepository {
           Number(record.savedToPhotos),
         ],
       ),
+    markSavedToPhotos: (id) => runWrite('UPDATE outputs SET savedToPhotos = 1 WHERE id = ?', [id]),
+    deleteAllRows: () => runWrite('DELETE FROM outputs', []),
     getRecord: async (id) => (await selectRows('WHERE id = ?', [id]))[0]?.value ?? null,
     listRecords: (limit, offset) =>
       selectRows('ORDER BY createdAt DESC, id DESC LIMIT ? OFFSET ?', [limit, offset]),

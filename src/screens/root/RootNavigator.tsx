@@ -13,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { useServices } from '@/providers/ServicesProvider';
+import { useLaunchShare } from '@/screens/choose-tool/incomingShare';
 import { startAppServices } from '@/services/appServices';
 import { colors, durationsMs } from '@/theme/tokens';
 
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactElement | null {
   const startup = useAsyncResult(useCallback(() => startAppServices(services), [services]));
   const prefersReducedMotion = useReducedMotion();
   const isReady = areFontsLoaded && !startup.isLoading;
+  useLaunchShare(isReady);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

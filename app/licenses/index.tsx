@@ -1,0 +1,2 @@
+export { StackRecoveryScreen as ErrorBoundary } from '@/screens/root/RecoveryScreen';
+export { LicensesScreen as default } from '@/screens/settings/LicensesScreen';
