@@ -1,0 +1,6 @@
+import type { MetadataReport } from '@/domain/metadata';
+
+/** Counts the tags that stripping removes. */
+export function countTags({ groups }: MetadataReport): number {
+  return Object.values(groups).flat().length;
+}
