@@ -22,7 +22,7 @@ interface JobSummaryProps {
 
 /** What stands between the preview and the controls: the batch, and the result, the progress or the error. */
 export function JobSummary({ job, detail, resultSummary, onCancel }: JobSummaryProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'video']);
   const { formatError } = useFormatters();
   const { jobState, selectedIndex } = useToolSession();
   const { task, status, error } = job;
@@ -47,8 +47,9 @@ export function JobSummary({ job, detail, resultSummary, onCancel }: JobSummaryP
     }
     if (isManual && status === 'processing') {
       return (
-        <View className="h-12 justify-center">
+        <View className="min-h-12 justify-center gap-2.5">
           <ProgressBar fraction={job.progress} label={t('job.working')} />
+          {task.needsForeground && <Note testID="keep-open-note" message={t('video:keepOpen')} />}
         </View>
       );
     }
