@@ -3,16 +3,20 @@ import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { Icon } from '@/components/ui/Icon';
 import { Note } from '@/components/ui/Notice';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import type { TimeRange } from '@/domain/video/planTrim';
+import type { TimeRange } from '@/domain/video/timeRange';
+
+import { PlaybackToggle } from './PlaybackToggle';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.05;
 /** A seek may land slightly before its target. */
 const SEEK_TOLERANCE_MS = 100;
+/** Keeps the frame of a seek on screen while a trim handle is dragged. */
+const AUTOPLAY_DELAY_MS = 600;
 
 interface VideoPreviewProps {
   uri: string;
@@ -20,11 +24,15 @@ interface VideoPreviewProps {
   posterUri: string;
   /** Playback repeats this range. Without it the video plays once. */
   loopRange?: TimeRange;
-  /** Each new value moves the video to that time. */
+  /** Each new value pauses the video at that time. */
   seekTimeMs?: number;
   isMuted?: boolean;
-  /** Starts playing at mount. */
+  /** Plays shortly after the mount and after each seek. */
   autoplays?: boolean;
+  /** Covers the video while it is paused. */
+  stillUri?: string;
+  /** Called when the user pauses. */
+  onPause?(timeMs: number): void;
 }
 
 function seekPlayer(player: VideoPlayer, timeMs: number): void {
@@ -36,8 +44,11 @@ function configurePlayer(player: VideoPlayer, isMuted: boolean, isLooping: boole
   player.timeUpdateEventInterval = isLooping ? TIME_UPDATE_INTERVAL_SECONDS : 0;
 }
 
-export function VideoPoster({ uri }: { uri: string }): ReactElement {
-  return <Thumbnail source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />;
+/** Fills its parent with the whole of an image. A GIF plays. */
+export function FittedImage({ uri }: { uri: string }): ReactElement {
+  return (
+    <Thumbnail testID="fitted-image" source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />
+  );
 }
 
 /** Fills its parent with a video that a tap plays and pauses. Give it a new `key` along with a new `uri`. */
@@ -48,8 +59,11 @@ export function VideoPreview({
   seekTimeMs,
   isMuted = false,
   autoplays = false,
+  stillUri,
+  onPause,
 }: VideoPreviewProps): ReactElement {
-  const { t } = useTranslation(['video', 'common']);
+  const { t } = useTranslation();
+  const prefersReducedMotion = useReducedMotion();
   const isFocused = useIsFocused();
   const player = useVideoPlayer(uri);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
@@ -62,13 +76,17 @@ export function VideoPreview({
   useEffect(() => configurePlayer(player, isMuted, isLooping), [player, isMuted, isLooping]);
 
   useEffect(() => {
-    if (seekTimeMs !== undefined) seekPlayer(player, seekTimeMs);
+    if (seekTimeMs === undefined) return;
+    player.pause();
+    seekPlayer(player, seekTimeMs);
   }, [player, seekTimeMs]);
 
   useEffect(() => {
     if (!isFocused) player.pause();
-    else if (autoplays) player.play();
-  }, [player, isFocused, autoplays]);
+    if (!isFocused || !autoplays || prefersReducedMotion) return undefined;
+    const timer = setTimeout(() => player.play(), AUTOPLAY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [player, isFocused, autoplays, prefersReducedMotion, seekTimeMs]);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (!loopRange || !player.playing) return;
@@ -84,6 +102,12 @@ export function VideoPreview({
     else player.pause();
   });
 
+  function togglePlayback(): void {
+    if (!isPlaying) return player.play();
+    player.pause();
+    onPause?.(player.currentTime * 1000);
+  }
+
   return (
     <View testID="video-preview" className="flex-1">
       {/* A SurfaceView would ignore the rounded corners of its parent on Android. */}
@@ -95,23 +119,14 @@ export function VideoPreview({
         playsInline
         style={{ position: 'absolute', width: '100%', height: '100%' }}
       />
-      {(hasFailed || (!hasPlayed && !seekTimeMs)) && <VideoPoster uri={posterUri} />}
+      {(hasFailed || (!hasPlayed && !seekTimeMs)) && <FittedImage uri={posterUri} />}
+      {stillUri && !isPlaying && <FittedImage uri={stillUri} />}
       {hasFailed ? (
         <View className="absolute inset-x-0 bottom-0 items-center bg-scrim p-2">
-          <Note message={t('common:preview.unavailable')} />
+          <Note message={t('preview.unavailable')} />
         </View>
       ) : (
-        <Pressable
-          role="button"
-          aria-label={t(isPlaying ? 'pause' : 'play')}
-          testID="toggle-playback"
-          onPress={() => (isPlaying ? player.pause() : player.play())}
-          className="absolute inset-0 justify-end p-3"
-        >
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-scrim">
-            <Icon name={isPlaying ? 'pause' : 'play'} />
-          </View>
-        </Pressable>
+        <PlaybackToggle isPlaying={isPlaying} onPress={togglePlayback} />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ export const MAX_GIF_PHOTO_DURATION_MS = 5_000;
 
 const MS_PER_SECOND = 1_000;
 /** A GIF stores delays in hundredths of a second. */
-const DELAY_UNIT_MS = 10;
+export const DELAY_UNIT_MS = 10;
 const BROWSER_FALLBACK_DELAY_MS = 100;
 
 export interface ClipSelection {

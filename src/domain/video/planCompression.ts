@@ -21,17 +21,15 @@ export const VIDEO_RESOLUTIONS = [
   { shortSide: 240, minBitrate: 100_000 },
 ] as const;
 
-export type VideoResolution = (typeof VIDEO_RESOLUTIONS)[number]['shortSide'];
-
 /** The size is a promise; the resolution is lowered further when the bitrate requires it. */
 export interface SizeTarget {
-  maxShortSide: VideoResolution;
+  maxShortSide: number;
   /** At least MIN_TARGET_BYTE_COUNT. */
   maxByteCount: number;
 }
 
 export interface BitrateTarget {
-  maxShortSide: VideoResolution;
+  maxShortSide: number;
   /** Bits per second, at least MIN_VIDEO_BITRATE. */
   videoBitrate: number;
 }

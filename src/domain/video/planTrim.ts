@@ -1,8 +1,7 @@
 import { clampNumber } from '../geometry';
 import type { VideoInfo } from '../media';
 import { getEncodedSize, type EncodeSettings } from './encodeSettings';
-
-export const MIN_TRIM_DURATION_MS = 100;
+import { MIN_TRIM_DURATION_MS, type TimeRange } from './timeRange';
 
 /** H.264 needs about twice the bits of an HEVC source, and a second generation needs headroom too. */
 const SOURCE_BITRATE_FACTOR = 2;
@@ -13,11 +12,6 @@ const AUDIO_BITRATE = 192_000;
 /** A variable frame rate averages below its peak, so the cap is the next standard rate. */
 const STANDARD_FRAME_RATES = [30, 60, 120];
 const MAX_FRAME_RATE = 240;
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
 
 /**
  * Plans a cut at exact frames with no visible loss. `range` is clamped to the video, and to at least

@@ -1,0 +1,26 @@
+import { createTestDevice } from '@test/device/createTestDevice';
+import { openTool, saveOutput } from '@test/support/renderApp';
+import { createVideoBytes } from '@test/support/videoFixtures';
+import { screen } from '@testing-library/react-native';
+
+const locatedClip = { name: 'clip.mp4', bytes: createVideoBytes({ hasGps: true }) };
+
+it('lists the coordinates that it found', async () => {
+  await openTool('remove-video-metadata', [locatedClip]);
+  expect(await screen.findByTestId('tag-group-location')).toHaveTextContent(/48\.8584° N, 2\.2945° E/);
+});
+
+it('saves a copy of the same length without the coordinates', async () => {
+  const device = await openTool('remove-video-metadata', [locatedClip]);
+  const { bytes } = await saveOutput(device);
+  expect(Buffer.from(locatedClip.bytes).includes('48.8584')).toBe(true);
+  expect(Buffer.from(bytes).includes('48.8584')).toBe(false);
+  expect(bytes).toHaveLength(locatedClip.bytes.length);
+});
+
+it('does not call the original free of a location when the picker may have hidden it', async () => {
+  const device = await createTestDevice();
+  device.picker.redactsLocation = true;
+  await openTool('remove-video-metadata', [{ name: 'clip.mp4', bytes: createVideoBytes() }], device);
+  expect(await screen.findByTestId('location-redacted')).toBeOnTheScreen();
+});
