@@ -42,15 +42,12 @@ export function recordScene(scene: Scene): SkPicture {
 /** Draws all of `image`, whatever its resolution, into `destination`, without aliasing. */
 export function drawImageInRect(canvas: SkCanvas, image: SkImage, destination: Rect, paint?: SkPaint): void {
   'worklet';
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  canvas.drawImageRectOptions(
-    image,
-    source,
-    destination,
-    FilterMode.Linear,
-    MipmapMode.Linear,
-    paint ?? null,
-  );
+  // drawImageRectOptions has a strict source constraint, under which Skia ignores the mipmap mode.
+  canvas.save();
+  canvas.translate(destination.x, destination.y);
+  canvas.scale(destination.width / image.width(), destination.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint ?? null);
+  canvas.restore();
 }
 
 /** Returns an antialiased fill paint. */
