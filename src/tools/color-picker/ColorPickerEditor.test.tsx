@@ -1,0 +1,54 @@
+import { performGesture } from '@test/support/canvasGestures';
+import { openTool, pressControl } from '@test/support/renderApp';
+import { createPngBytes } from '@test/support/subjectFixtures';
+import { screen } from '@testing-library/react-native';
+
+/** 16 × 16 pixels, each with its column in red and its row in green. The first row is transparent. */
+async function openGradient() {
+  const bytes = await createPngBytes(16, 16, (x, y) => [x * 16, y * 16, 64, y === 0 ? 0 : 255]);
+  const device = await openTool('color-picker', [{ name: 'gradient.png', bytes }]);
+  await screen.findByText('#808040');
+  return device;
+}
+
+it.each([
+  ['hex', '#808040'],
+  ['rgb', 'rgb(128, 128, 64)'],
+  ['hsl', 'hsl(60, 33%, 38%)'],
+])('copies the %s value', async (notation, expectedText) => {
+  const device = await openGradient();
+  await pressControl(`copy-${notation}`);
+  expect(device.system.clipboardText).toBe(expectedText);
+});
+
+it('picks the pixel where a drag ends, with a haptic', async () => {
+  const device = await openGradient();
+  await performGesture('pick-drag', 160, [
+    { x: 100, y: 100 },
+    { x: 25, y: 39 },
+  ]);
+  expect(await screen.findByText('#203040')).toBeOnTheScreen();
+  expect(device.system.haptics).toContain('selection');
+});
+
+it('moves by one pixel with a nudge button', async () => {
+  await openGradient();
+  await pressControl('nudge-right');
+  expect(await screen.findByText('#908040')).toBeOnTheScreen();
+});
+
+it('offers no color for a transparent pixel', async () => {
+  await openGradient();
+  await performGesture('pick-tap', 160, [{ x: 5, y: 5 }]);
+  await screen.findByText('Opacity 0%');
+  expect(screen.getByTestId('save-to-palette')).toBeDisabled();
+});
+
+it('saves the color to the palette', async () => {
+  const device = await openGradient();
+  await pressControl('save-to-palette');
+  await screen.findByText('Saved to Palette');
+  expect(await device.database.getAllAsync('SELECT hex FROM paletteColors', [])).toEqual([
+    { hex: '#808040' },
+  ]);
+});
