@@ -41,7 +41,7 @@ export function isLossyFormat(format: WritableImageFormat): boolean {
 }
 
 /** Formats without alpha are composited on white. Android's HEIC encoder has no alpha plane. */
-export function canStoreAlpha(format: WritableImageFormat): boolean {
+export function canStoreAlpha(format: FileFormat): boolean {
   return format === 'png' || format === 'webp' || format === 'tiff';
 }
 

@@ -5,25 +5,26 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/ChipGroup';
 import { Note } from '@/components/ui/Notice';
-import { canStoreAlpha, FORMAT_TRAITS } from '@/domain/fileFormats';
+import { canStoreAlpha, FORMAT_TRAITS, type FileFormat } from '@/domain/fileFormats';
 import { EDIT_FORMATS, type EditFormat } from '@/domain/outputFormats';
 import { colors } from '@/theme/tokens';
 
-interface FormatFieldProps {
-  value: EditFormat;
-  onChange(format: EditFormat): void;
-  formats?: readonly EditFormat[];
+interface FormatFieldProps<Format> {
+  value: Format;
+  onChange(format: Format): void;
+  /** Required unless `Format` is `EditFormat`. */
+  formats?: readonly Format[];
   /** The result has transparent areas, so choosing JPG is explained. */
   hasAlpha: boolean;
 }
 
 /** Shows the output format of an edit, and lets the user change it. */
-export function FormatField({
+export function FormatField<Format extends FileFormat = EditFormat>({
   value,
   onChange,
-  formats = EDIT_FORMATS,
+  formats = EDIT_FORMATS as readonly FileFormat[] as Format[],
   hasAlpha,
-}: FormatFieldProps): ReactElement {
+}: FormatFieldProps<Format>): ReactElement {
   const { t } = useTranslation();
   return (
     <>
