@@ -14,7 +14,12 @@ const sharedConfig = {
   testEnvironment: '<rootDir>/test/setup/SkiaEnvironment.js',
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/setupExpoVideo.ts', '<rootDir>/test/setup/setupTests.ts'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/emptyStylesheet.js' },
+  moduleNameMapper: {
+    // Metro takes this source file. In the CommonJS build, Babel cannot recognize the gesture callbacks as worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '\\.css$': '<rootDir>/test/setup/emptyStylesheet.js',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
