@@ -75,7 +75,7 @@ export function OutputSummary({
 
   const description = hasResult
     ? [...describeFiles(outputs), detail, failedCount > 0 && t('job.failedCount', { count: failedCount })]
-    : [inputs.length > 0 && t('preview.original'), ...describeFiles(inputs)];
+    : [inputs.length > 0 ? t('preview.original') : detail, ...describeFiles(inputs)];
   const headlineByteCount = hasResult ? after : before;
 
   return (
