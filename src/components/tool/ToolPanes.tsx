@@ -10,10 +10,13 @@ import { useToolSession } from '@/providers/ToolSession';
 
 /** The share of the window's height that the preview keeps, however many controls there are. */
 const MIN_PREVIEW_RATIOS = { regular: 0.36, shortWindow: 0.28, withKeyboard: 0.14 };
+const COMPACT_PREVIEW_RATIO = 0.22;
 const SHORT_WINDOW_HEIGHT = 700;
 
 interface ToolPanesProps {
   preview: ReactNode;
+  /** Leaves more height to the children, where they matter more than the picture. */
+  isPreviewCompact?: boolean;
   /** Fixed between the preview and the controls. */
   summary?: ReactNode;
   /** The controls, which scroll. */
@@ -23,14 +26,21 @@ interface ToolPanesProps {
 }
 
 /** The body of a tool screen. The preview takes all the height that the controls leave. */
-export function ToolPanes({ preview, summary, children, footer }: ToolPanesProps): ReactElement {
+export function ToolPanes({
+  preview,
+  isPreviewCompact,
+  summary,
+  children,
+  footer,
+}: ToolPanesProps): ReactElement {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { rejectedFiles } = useToolSession();
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardVisibility();
   const windowKind = height < SHORT_WINDOW_HEIGHT ? 'shortWindow' : 'regular';
-  const minHeight = height * MIN_PREVIEW_RATIOS[isKeyboardVisible ? 'withKeyboard' : windowKind];
+  const minRatio = MIN_PREVIEW_RATIOS[isKeyboardVisible ? 'withKeyboard' : windowKind];
+  const minHeight = height * (isPreviewCompact ? Math.min(minRatio, COMPACT_PREVIEW_RATIO) : minRatio);
   const skippedLines = rejectedFiles.map(({ name, error }) =>
     t('input.skipped', { name, reason: formatError(error).title }),
   );

@@ -80,7 +80,8 @@ export function SliderField({
       <Slider
         accessibilityLabel={label}
         testID={testID && `${testID}-slider`}
-        value={value}
+        // The library drops a value of 0, which is not the minimum of a signed range.
+        value={value === 0 && minimum < 0 ? Number.EPSILON : value}
         minimumValue={minimum}
         maximumValue={maximum}
         step={step}
