@@ -1,6 +1,7 @@
 import type { Device } from '@/domain/device/Device';
 import type { ExternalFile } from '@/domain/device/exchange';
 import type { MediaInput } from '@/domain/media';
+import { createDraftRepository, type DraftRepository } from '@/stores/draftRepository';
 import { migrateDatabase } from '@/stores/migrations';
 import { createOutputRepository, type OutputRepository } from '@/stores/outputRepository';
 import { createPaletteRepository, type PaletteRepository } from '@/stores/paletteRepository';
@@ -15,6 +16,7 @@ export interface AppServices {
   device: Device;
   settings: SettingsStore;
   outputRepository: OutputRepository;
+  draftRepository: DraftRepository;
   presetRepository: PresetRepository;
   paletteRepository: PaletteRepository;
   /** All full-size work and every deletion of temporary files runs here, one task at a time. */
@@ -33,6 +35,7 @@ export function createAppServices(device: Device): AppServices {
     device,
     settings: createSettingsStore(device.keyValueStore),
     outputRepository: createOutputRepository(device.database),
+    draftRepository: createDraftRepository(device.database),
     presetRepository: createPresetRepository(device.database),
     paletteRepository: createPaletteRepository(device.database),
     jobQueue: createSerialQueue(),
@@ -43,8 +46,13 @@ export function createAppServices(device: Device): AppServices {
 }
 
 /** Resolves when the database is ready. The sweep continues in the job queue, ahead of any import. */
-export async function startAppServices({ device, jobQueue, outputRepository }: AppServices): Promise<void> {
+export async function startAppServices({
+  device,
+  jobQueue,
+  outputRepository,
+  draftRepository,
+}: AppServices): Promise<void> {
   await migrateDatabase(device.database);
   // A failed sweep costs only disk space, and the next launch repeats it.
-  jobQueue.enqueue(() => sweepStorage(device, outputRepository)).catch(() => undefined);
+  jobQueue.enqueue(() => sweepStorage(device, outputRepository, draftRepository)).catch(() => undefined);
 }

@@ -16,12 +16,13 @@ import { OutputSummary } from './OutputSummary';
 interface JobSummaryProps {
   job: Job;
   detail?: string;
+  action?: ReactNode;
   resultSummary?: ReactNode;
   onCancel(): void;
 }
 
 /** What stands between the preview and the controls: the batch, and the result, the progress or the error. */
-export function JobSummary({ job, detail, resultSummary, onCancel }: JobSummaryProps): ReactElement {
+export function JobSummary({ job, detail, action, resultSummary, onCancel }: JobSummaryProps): ReactElement {
   const { t } = useTranslation(['common', 'video']);
   const { formatError } = useFormatters();
   const { jobState, selectedIndex } = useToolSession();
@@ -75,7 +76,10 @@ export function JobSummary({ job, detail, resultSummary, onCancel }: JobSummaryP
   return (
     <>
       {isBatch && <BatchStrip job={job} />}
-      {renderState()}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-2.5">{renderState()}</View>
+        {action}
+      </View>
       {selectedItemError && <Notice tone="error" testID="item-error" {...formatError(selectedItemError)} />}
       {status === 'cancelled' && !error && <Note testID="job-cancelled" message={t('job.cancelled')} />}
     </>

@@ -133,10 +133,18 @@ interface ColorFieldProps {
   onChange(color: string): void;
   /** The swatches get `<testID>-<color name>` and `<testID>-custom`. */
   testID?: string;
+  /** Only screen readers get the label, for an editor whose canvas needs the height. */
+  hidesLabel?: boolean;
 }
 
 /** Swatches and a custom color, for use inside a Card. */
-export function ColorField({ label, value, onChange, testID = 'color' }: ColorFieldProps): ReactElement {
+export function ColorField({
+  label,
+  value,
+  onChange,
+  testID = 'color',
+  hidesLabel,
+}: ColorFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedName = COLOR_NAMES.find((name) => contentColors[name] === value.toLowerCase());
@@ -147,8 +155,8 @@ export function ColorField({ label, value, onChange, testID = 'color' }: ColorFi
   }
 
   return (
-    <View className="gap-1.5 pb-2.5 pt-3">
-      <AppText>{label}</AppText>
+    <View className={hidesLabel ? 'py-2' : 'gap-1.5 pb-2.5 pt-3'}>
+      {!hidesLabel && <AppText>{label}</AppText>}
       <ScrollRow label={label}>
         <Swatch
           color={selectedName ? colors.highlight : value}

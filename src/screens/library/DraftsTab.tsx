@@ -1,0 +1,145 @@
+import { router } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SwipeToDeleteRow } from '@/components/library/SwipeToDeleteRow';
+import { PreviewPlaceholder } from '@/components/preview/PreviewPlaceholder';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, CardRow } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { StatusView } from '@/components/ui/StatusView';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import { resolveRelativePath } from '@/domain/uris';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAccent } from '@/hooks/useSetting';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { useDevice, useServices } from '@/providers/ServicesProvider';
+import { deleteDraft, listDraftSummaries, type DraftSummary } from '@/services/drafts/drafts';
+import type { Draft } from '@/stores/draftRepository';
+import { colors } from '@/theme/tokens';
+
+const THUMBNAIL_SIDE_DP = 72;
+const DATE_FORMAT = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
+
+function openCollage(draft?: string): void {
+  router.push({ pathname: '/tool/[toolId]', params: { toolId: 'collage', draft } });
+}
+
+function DraftDetails({ draft, summary }: { draft: Draft; summary: DraftSummary }): ReactElement {
+  const { t, i18n } = useTranslation(['collage', 'common']);
+  const { formatFileSize } = useFormatters();
+  const { files } = useDevice();
+  const { thumbnailPath, texts, layoutId, cells } = draft.content;
+  return (
+    <>
+      <View
+        className="overflow-hidden rounded-xl bg-highlight"
+        style={{ width: THUMBNAIL_SIDE_DP, height: THUMBNAIL_SIDE_DP }}
+      >
+        <Thumbnail
+          testID="draft-thumbnail"
+          source={{ uri: resolveRelativePath(files.documentDirectory, thumbnailPath) }}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <AppText variant="strong" numberOfLines={1}>
+          {texts[0]?.text.replace(/\s+/g, ' ') ?? t(`layouts.${layoutId}`)}
+        </AppText>
+        {summary.missingPhotoCount > 0 ? (
+          <AppText variant="caption" color={colors.warning}>
+            {t('photos.missing', { count: summary.missingPhotoCount })}
+          </AppText>
+        ) : (
+          <AppText variant="caption" color={colors.secondary}>
+            {`${t('common:photoCount', { count: cells.length })} · ${formatFileSize(summary.byteCount)}`}
+          </AppText>
+        )}
+        <AppText variant="caption" color={colors.muted}>
+          {new Date(draft.updatedAt).toLocaleString(i18n.language, DATE_FORMAT)}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function UnreadableDraftDetails(): ReactElement {
+  const { t } = useTranslation('collage');
+  return (
+    <>
+      <IconTile name="warning-outline" size={THUMBNAIL_SIDE_DP} color={colors.warning} />
+      <View className="flex-1 gap-0.5">
+        <AppText variant="strong">{t('drafts.unreadableTitle')}</AppText>
+        <AppText variant="caption" color={colors.muted}>
+          {t('drafts.unreadableCaption')}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+export function DraftsTab(): ReactElement {
+  const { t } = useTranslation('collage');
+  const services = useServices();
+  const accent = useAccent();
+  const { formatError, formatFileSize } = useFormatters();
+  const { showSuccess, showFailure } = useFeedback();
+  const { value: summaries, error } = useStoredValue(
+    services.draftRepository,
+    useCallback(() => listDraftSummaries(services), [services]),
+  );
+
+  function renderRow({ item }: { item: DraftSummary }): ReactElement {
+    return (
+      <SwipeToDeleteRow
+        rowId={item.id}
+        testID="draft-row"
+        onPress={item.value ? () => openCollage(item.id) : undefined}
+        onDelete={() =>
+          void deleteDraft(services, item.id).then(() => showSuccess(t('drafts.deleted')), showFailure)
+        }
+      >
+        {item.value ? <DraftDetails draft={item.value} summary={item} /> : <UnreadableDraftDetails />}
+      </SwipeToDeleteRow>
+    );
+  }
+
+  if (error) return <StatusView icon="alert-circle-outline" color={colors.error} {...formatError(error)} />;
+  if (!summaries) return <PreviewPlaceholder />;
+  if (summaries.length === 0) {
+    return (
+      <StatusView
+        testID="drafts-empty"
+        icon="grid-outline"
+        title={t('drafts.emptyTitle')}
+        message={t('drafts.emptyMessage')}
+      >
+        <Button icon="add" label={t('drafts.create')} testID="create-collage" onPress={() => openCollage()} />
+      </StatusView>
+    );
+  }
+
+  const byteCount = summaries.reduce((total, summary) => total + summary.byteCount, 0);
+  return (
+    <FlatList
+      data={summaries}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      contentContainerClassName="gap-2 px-4 pb-6"
+      ListHeaderComponent={
+        <View className="pb-2">
+          <Card>
+            <CardRow
+              leading={<IconTile name="phone-portrait-outline" color={accent} />}
+              label={`${t('drafts.count', { count: summaries.length })} · ${formatFileSize(byteCount)}`}
+              caption={t('drafts.storageNote')}
+            />
+          </Card>
+        </View>
+      }
+    />
+  );
+}
