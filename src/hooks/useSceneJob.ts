@@ -11,7 +11,7 @@ import {
 } from '@/domain/outputFormats';
 import type { Scene } from '@/services/drawing/scene';
 import { renderScene } from '@/services/encodeImage';
-import { createBatchTask } from '@/services/jobTask';
+import { createBatchTask, type JobContext } from '@/services/jobTask';
 
 import { useJob, type Job } from './useJob';
 import { useSetting } from './useSetting';
@@ -19,6 +19,13 @@ import { useImageInput, useImageInputs } from './useToolInputs';
 
 /** `image` is reduced for the preview and full-size for the export; `input` has the true size. */
 export type SceneFactory = (image: SkImage, input: ImageInput) => Scene;
+
+/** An export may first render or decode what its scene needs. */
+export type ExportSceneFactory = (
+  image: SkImage,
+  input: ImageInput,
+  context: JobContext,
+) => Scene | Promise<Scene>;
 
 export interface SceneJob {
   job: Job;
@@ -31,7 +38,7 @@ export interface SceneJob {
  * `addsAlpha` the default format is one that stores transparency.
  */
 export function useSceneJob(
-  createScene: ((image: SkImage, input: ImageInput) => Scene | Promise<Scene>) | null,
+  createScene: ExportSceneFactory | null,
   nameSuffix: string,
   addsAlpha = false,
 ): SceneJob {
@@ -49,7 +56,7 @@ export function useSceneJob(
     () =>
       createScene &&
       createBatchTask(inputs, async (context, input) => {
-        const scene = await createScene(await context.imageCache.getSkiaImage(input), input);
+        const scene = await createScene(await context.imageCache.getSkiaImage(input), input, context);
         const file = await renderScene(context, scene, {
           format: getFormat(input),
           quality: getEditQuality(input, quality),
