@@ -1,0 +1,108 @@
+import type { Point } from '@/domain/geometry';
+import type { PixelBuffer } from '@/domain/media';
+
+/** The light and dark runs of a line through the center of a finder pattern, in modules. */
+const RUN_MODULE_COUNTS = [1, 1, 3, 1, 1];
+const PATTERN_MODULE_COUNT = 7;
+/** How far a run may differ from its expected length, in modules. */
+const RUN_TOLERANCE = 0.7;
+const MIN_PATTERN_WIDTH_PX = 12;
+/** An edge is a change of this much from the lightest or darkest value since the previous edge. */
+const MIN_EDGE_CONTRAST = 48;
+const ROW_STEP = 2;
+/** Green carries most of the luminance. */
+const GREEN_OFFSET = 1;
+
+/** One of the three nested squares in the corners of a QR code. */
+export interface FinderPattern extends Point {
+  modulePx: number;
+  /** The rows in which it was found. */
+  rowCount: number;
+}
+
+/** A 1:1:3:1:1 sequence of runs, in steps along a line. */
+interface RunMatch {
+  center: number;
+  width: number;
+}
+
+function findEdges(data: Uint8Array, startOffset: number, stride: number, stepCount: number): number[] {
+  const edges: number[] = [];
+  let sign = 1;
+  let extreme = 0;
+  for (let step = 0, offset = startOffset; step < stepCount; step++, offset += stride) {
+    const value = (data[offset] ?? 0) * sign;
+    if (value > extreme) extreme = value;
+    else if (value < extreme - MIN_EDGE_CONTRAST) {
+      edges.push(step);
+      sign = -sign;
+      extreme = -value;
+    }
+  }
+  return edges;
+}
+
+/** Matches dark on light and light on dark alike. */
+function findRunMatches(edges: number[]): RunMatch[] {
+  const matches: RunMatch[] = [];
+  for (let index = 0; index + RUN_MODULE_COUNTS.length < edges.length; index++) {
+    const start = edges[index] ?? 0;
+    const width = (edges[index + RUN_MODULE_COUNTS.length] ?? 0) - start;
+    const isMatch = RUN_MODULE_COUNTS.every((moduleCount, run) => {
+      const runLength = (edges[index + run + 1] ?? 0) - (edges[index + run] ?? 0);
+      return Math.abs((runLength * PATTERN_MODULE_COUNT) / width - moduleCount) < RUN_TOLERANCE;
+    });
+    if (isMatch) matches.push({ center: start + width / 2, width });
+  }
+  return matches;
+}
+
+/** Returns the match around `point` on a line that moves one pixel down and `stepX` pixels right with each step. */
+function findCrossingMatch(
+  { data, width, height }: PixelBuffer,
+  point: Point,
+  stepX: number,
+  maxRadius: number,
+): RunMatch | undefined {
+  const [x, y] = [Math.floor(point.x), Math.floor(point.y)];
+  const radius = Math.min(maxRadius, x, y, width - 1 - x, height - 1 - y);
+  const stride = (width + stepX) * 4;
+  const edges = findEdges(data, (y * width + x) * 4 + GREEN_OFFSET - radius * stride, stride, 2 * radius + 1);
+  return findRunMatches(edges)
+    .map((match) => ({ ...match, center: match.center - radius }))
+    .find((match) => Math.abs(match.center) < match.width / 4);
+}
+
+/** Texture often matches along a row, but seldom along the column and a diagonal as well. */
+function confirmPattern(pixels: PixelBuffer, rowMatch: RunMatch, rowY: number): FinderPattern | null {
+  const columnMatch = findCrossingMatch(pixels, { x: rowMatch.center, y: rowY }, 0, rowMatch.width);
+  if (!columnMatch || columnMatch.width < rowMatch.width / 2) return null;
+  const center = { x: rowMatch.center, y: rowY + columnMatch.center };
+  const diagonalMatch =
+    findCrossingMatch(pixels, center, 1, rowMatch.width) ??
+    findCrossingMatch(pixels, center, -1, rowMatch.width);
+  if (!diagonalMatch) return null;
+  const sidePx = Math.min(rowMatch.width, columnMatch.width, diagonalMatch.width * Math.SQRT2);
+  return { ...center, modulePx: sidePx / PATTERN_MODULE_COUNT, rowCount: 1 };
+}
+
+/** Updates `patterns` with those that cross the rows from `startY` up to `endY`. */
+export function collectFinderPatterns(
+  pixels: PixelBuffer,
+  startY: number,
+  endY: number,
+  patterns: FinderPattern[],
+): void {
+  const { data, width } = pixels;
+  for (let y = startY; y < endY; y += ROW_STEP) {
+    for (const match of findRunMatches(findEdges(data, y * width * 4 + GREEN_OFFSET, 4, width))) {
+      const pattern = match.width >= MIN_PATTERN_WIDTH_PX ? confirmPattern(pixels, match, y) : null;
+      if (!pattern) continue;
+      const knownPattern = patterns.find(
+        (known) => Math.hypot(known.x - pattern.x, known.y - pattern.y) < 3 * known.modulePx,
+      );
+      if (knownPattern) knownPattern.rowCount++;
+      else patterns.push(pattern);
+    }
+  }
+}
