@@ -30,6 +30,8 @@ export interface JobTask<Details = unknown> {
   needsForeground?: boolean;
   /** The task reads every frame of an animated input. Otherwise the screen says that only the first is used. */
   usesAllFrames?: boolean;
+  /** The output is a new picture, so comparing its size with the inputs' would mean nothing. */
+  hidesSizeChange?: boolean;
 }
 
 /** One step for each input. A single input runs by itself; a batch waits for the start button. */

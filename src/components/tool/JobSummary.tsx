@@ -68,6 +68,7 @@ export function JobSummary({ job, detail, action, resultSummary, onCancel }: Job
         inputs={task?.steps.flatMap((step) => step.inputs) ?? jobState.inputs}
         isStale={status !== 'done' && staleItems.length > 0}
         detail={detail}
+        hidesSizeChange={task?.hidesSizeChange}
         trailing={status === 'processing' ? busyIndicator : undefined}
       />
     );

@@ -43,6 +43,7 @@ interface OutputSummaryProps {
   isStale: boolean;
   /** Appended to the second line, for example "quality 56". */
   detail?: string;
+  hidesSizeChange?: boolean;
   /** Replaces the percent badge. */
   trailing?: ReactNode;
 }
@@ -53,6 +54,7 @@ export function OutputSummary({
   inputs,
   isStale,
   detail,
+  hidesSizeChange,
   trailing,
 }: OutputSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -76,6 +78,7 @@ export function OutputSummary({
   const description = hasResult
     ? [...describeFiles(outputs), detail, failedCount > 0 && t('job.failedCount', { count: failedCount })]
     : [inputs.length > 0 ? t('preview.original') : detail, ...describeFiles(inputs)];
+  const showsChange = hasResult && before > 0 && !hidesSizeChange;
   const headlineByteCount = hasResult ? after : before;
 
   return (
@@ -88,7 +91,7 @@ export function OutputSummary({
         style={{ opacity: isStale ? STALE_OPACITY : 1 }}
       >
         <View className="flex-row flex-wrap items-center gap-x-2">
-          {hasResult && before > 0 && (
+          {showsChange && (
             <>
               <AppText color={colors.muted} isTabular>
                 {formatFileSize(before)}
@@ -104,7 +107,7 @@ export function OutputSummary({
           {description.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      {trailing ?? (hasResult && before > 0 && !isStale && <ChangeBadge before={before} after={after} />)}
+      {trailing ?? (showsChange && !isStale && <ChangeBadge before={before} after={after} />)}
     </View>
   );
 }
