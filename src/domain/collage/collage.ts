@@ -1,4 +1,5 @@
 import { clampNumber, getContainRect, scaleSize, type Rect, type Size } from '../geometry';
+import { MAX_BATCH_COUNT } from '../limits';
 import type { ImageInput } from '../media';
 import type { TextLayer } from '../textLayer';
 
@@ -60,7 +61,9 @@ export function getCommonMaskId(cells: CollageCell[]): MaskId | null {
 
 export function addPhotos(collage: Collage, photos: ImageInput[]): Collage {
   const maskId = getCommonMaskId(collage.cells) ?? 'square';
-  return { ...collage, cells: [...collage.cells, ...photos.map((photo) => createCell(photo, maskId))] };
+  const cells = [...collage.cells, ...photos.map((photo) => createCell(photo, maskId))];
+  // Two imports that overlap in time can together exceed the limit that each one checked.
+  return { ...collage, cells: cells.slice(0, MAX_BATCH_COUNT) };
 }
 
 /** Applies `change` to one cell, or to all of them when `cellId` is null. */

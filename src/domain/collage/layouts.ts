@@ -7,7 +7,10 @@ export type LayoutId = (typeof LAYOUT_IDS)[number];
 type Axis = 'x' | 'y';
 
 /** Relative cell heights. Each column starts at another index, so that neighboring seams do not align. */
-const MASONRY_WEIGHTS = [1, 1.5, 0.95, 1.35, 1.1, 1.55];
+const MASONRY_WEIGHTS = [1, 1.55, 0.9, 1.3, 1.65, 1.05, 1.45];
+
+/** The mean height of a masonry cell, relative to its width. */
+const MASONRY_CELL_ELONGATION = 1.22;
 
 /** The sides of a pinwheel's arms, as fractions of the canvas. They differ so that no two arms match. */
 const PINWHEEL_ARMS = { top: 0.3, right: 0.33, bottom: 0.32, left: 0.28 };
@@ -65,7 +68,10 @@ function getMasonryWeights(count: number, startIndex: number): number[] {
 function createMasonry(rect: Rect, count: number): Rect[] {
   const aspectRatio = rect.width / rect.height;
   if (count === 2) return splitRect(rect, aspectRatio < 1 ? 'y' : 'x', getMasonryWeights(2, 0));
-  const columnCount = Math.min(Math.round(Math.sqrt(count * aspectRatio * 1.2)), Math.ceil(count / 2));
+  const columnCount = Math.min(
+    Math.round(Math.sqrt(count * aspectRatio * MASONRY_CELL_ELONGATION)),
+    Math.ceil(count / 2),
+  );
   const cellCounts = distributeCount(count, columnCount);
   return splitEvenly(rect, 'x', columnCount).flatMap((column, index) =>
     splitRect(column, 'y', getMasonryWeights(cellCounts[index] ?? 1, index)),
@@ -83,7 +89,8 @@ function createMagazine(rect: Rect, count: number): Rect[] {
 function splitUnevenly(rect: Rect, count: number, bias: number): Rect[] {
   if (count === 1) return [rect];
   const firstCount = Math.ceil(count / 2);
-  const firstShare = firstCount / count + bias;
+  // An odd count is already off center, and more would leave a sliver.
+  const firstShare = firstCount / count + (count % 2 === 0 ? bias : -Math.abs(bias) / 2);
   const [first = rect, second = rect] = splitRect(rect, getLongAxis(rect), [firstShare, 1 - firstShare]);
   return [...splitUnevenly(first, firstCount, -bias), ...splitUnevenly(second, count - firstCount, bias)];
 }
@@ -92,7 +99,7 @@ function splitUnevenly(rect: Rect, count: number, bias: number): Rect[] {
 function createMosaic(rect: Rect, count: number): Rect[] {
   const { width, height } = rect;
   const isElongated = Math.max(width / height, height / width) > 1.4;
-  if (count === 2) return splitUnevenly(rect, count, -0.2);
+  if (count === 2) return splitUnevenly(rect, count, -0.19);
   if (count < (isElongated ? 8 : 5)) return splitUnevenly(rect, count, -0.1);
 
   const [top, bottom] = [PINWHEEL_ARMS.top * height, PINWHEEL_ARMS.bottom * height];

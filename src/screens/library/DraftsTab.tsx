@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SwipeToDeleteRow } from '@/components/library/SwipeToDeleteRow';
-import { PreviewPlaceholder } from '@/components/preview/PreviewPlaceholder';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card, CardRow } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { StatusView } from '@/components/ui/StatusView';
 import { Thumbnail } from '@/components/ui/Thumbnail';
@@ -20,6 +18,8 @@ import { useDevice, useServices } from '@/providers/ServicesProvider';
 import { deleteDraft, listDraftSummaries, type DraftSummary } from '@/services/drafts/drafts';
 import type { Draft } from '@/stores/draftRepository';
 import { colors } from '@/theme/tokens';
+
+import { InvalidRow, ListPlaceholder, RowText } from './ListStates';
 
 const THUMBNAIL_SIDE_DP = 72;
 const DATE_FORMAT = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
@@ -66,26 +66,11 @@ function DraftDetails({ draft, summary }: { draft: Draft; summary: DraftSummary 
   );
 }
 
-function UnreadableDraftDetails(): ReactElement {
-  const { t } = useTranslation('collage');
-  return (
-    <>
-      <IconTile name="warning-outline" size={THUMBNAIL_SIDE_DP} color={colors.warning} />
-      <View className="flex-1 gap-0.5">
-        <AppText variant="strong">{t('drafts.unreadableTitle')}</AppText>
-        <AppText variant="caption" color={colors.muted}>
-          {t('drafts.unreadableCaption')}
-        </AppText>
-      </View>
-    </>
-  );
-}
-
 export function DraftsTab(): ReactElement {
   const { t } = useTranslation('collage');
   const services = useServices();
   const accent = useAccent();
-  const { formatError, formatFileSize } = useFormatters();
+  const { formatFileSize } = useFormatters();
   const { showSuccess, showFailure } = useFeedback();
   const { value: summaries, error } = useStoredValue(
     services.draftRepository,
@@ -93,22 +78,22 @@ export function DraftsTab(): ReactElement {
   );
 
   function renderRow({ item }: { item: DraftSummary }): ReactElement {
+    const deleteRow = (): void =>
+      void deleteDraft(services, item.id).then(() => showSuccess(t('drafts.deleted')), showFailure);
+    if (!item.value) return <InvalidRow rowId={item.id} onDelete={deleteRow} />;
     return (
       <SwipeToDeleteRow
         rowId={item.id}
         testID="draft-row"
-        onPress={item.value ? () => openCollage(item.id) : undefined}
-        onDelete={() =>
-          void deleteDraft(services, item.id).then(() => showSuccess(t('drafts.deleted')), showFailure)
-        }
+        onPress={() => openCollage(item.id)}
+        onDelete={deleteRow}
       >
-        {item.value ? <DraftDetails draft={item.value} summary={item} /> : <UnreadableDraftDetails />}
+        <DraftDetails draft={item.value} summary={item} />
       </SwipeToDeleteRow>
     );
   }
 
-  if (error) return <StatusView icon="alert-circle-outline" color={colors.error} {...formatError(error)} />;
-  if (!summaries) return <PreviewPlaceholder />;
+  if (!summaries) return <ListPlaceholder hasFailed={error !== null} />;
   if (summaries.length === 0) {
     return (
       <StatusView
@@ -130,14 +115,12 @@ export function DraftsTab(): ReactElement {
       renderItem={renderRow}
       contentContainerClassName="gap-2 px-4 pb-6"
       ListHeaderComponent={
-        <View className="pb-2">
-          <Card>
-            <CardRow
-              leading={<IconTile name="phone-portrait-outline" color={accent} />}
-              label={`${t('drafts.count', { count: summaries.length })} · ${formatFileSize(byteCount)}`}
-              caption={t('drafts.storageNote')}
-            />
-          </Card>
+        <View accessible className="mb-2 flex-row items-center gap-3 rounded-2xl bg-surface p-3.5">
+          <IconTile name="phone-portrait-outline" size={40} color={accent} />
+          <RowText
+            title={`${t('drafts.count', { count: summaries.length })} · ${formatFileSize(byteCount)}`}
+            caption={t('drafts.storageNote')}
+          />
         </View>
       }
     />
