@@ -61,7 +61,6 @@ export function SwipeToDeleteRow({
   const renderDeleteButton = (): ReactElement => (
     <Touchable
       testID="delete-row"
-      aria-hidden={!isOpen}
       focusable={isOpen}
       onPress={deleteRow}
       className="items-center justify-center gap-1 rounded-2xl px-2"
