@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, ToggleRow } from '@/components/ui/Card';
 import { NumberField } from '@/components/ui/NumberField';
@@ -9,6 +9,9 @@ import { MAX_SIDE_PX } from '@/domain/limits';
 import { useImageInput, useImageInputs } from '@/hooks/useToolInputs';
 
 import { getResizedSize, scaleToSide, toResizeParams, type ResizeDraft } from './resizeRules';
+
+/** The two fields stack when a row has no room for both. */
+const MIN_FIELD_WIDTH = 170;
 
 type PixelDraft = Extract<ResizeDraft, { unit: 'px' }>;
 
@@ -21,7 +24,8 @@ interface PixelFieldsProps {
 
 /** With the ratio locked, the sides of one photo follow each other, and those of a batch are bounds. */
 export function PixelFields({ draft, onChange, feedback }: PixelFieldsProps): ReactElement {
-  const { t } = useTranslation(['compress', 'common']);
+  const { t } = useTranslation('compress');
+  const { fontScale } = useWindowDimensions();
   const input = useImageInput();
   const isBatch = useImageInputs().length > 1;
   const areSidesLinked = draft.isAspectLocked && !isBatch;
@@ -41,11 +45,10 @@ export function PixelFields({ draft, onChange, feedback }: PixelFieldsProps): Re
 
   function renderSideField(side: keyof Size): ReactElement {
     return (
-      <View className="grow basis-40">
+      <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
         <Card>
           <NumberField
             label={t(`resize.${side}`)}
-            unit={t('common:units.px')}
             testID={`${side}-input`}
             minimum={1}
             maximum={MAX_SIDE_PX}
