@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import type { Size } from '@/domain/geometry';
 import { planClipFrames } from '@/domain/gif/timing';
 import type { PixelBuffer, VideoInput } from '@/domain/media';
 import { getGifSize } from '@/tools/gif-maker/gifSize';
@@ -14,13 +15,14 @@ import { createTestDevice } from '../device/createTestDevice';
 import { createFfmpegFrameExtractor, createFfmpegVideoCodec } from '../device/ffmpegVideoCodec';
 import { toPath } from '../device/nodeFileStore';
 import { readGifFrame, readGifInfo } from '../support/gifFixtures';
-import { getPixel } from '../support/imageFixtures';
+import { getPixel, readPixels } from '../support/imageFixtures';
 import { createServiceHarness, type ServiceHarness } from '../support/serviceHarness';
 import { corpusFiles, corpusVideos } from './manifest';
 
 /** Frames are compared at this size, which averages out the noise of the codecs. */
 const COMPARISON_SIDE_PX = 16;
 const ODD_WIDTH_PX = 241;
+const SECOND_FRAME_TIME_MS = 410;
 
 async function createFfmpegHarness(): Promise<ServiceHarness> {
   const device = await createTestDevice();
@@ -45,7 +47,17 @@ function probeVideo(videoPath: string): { stream: Record<string, unknown>; frame
 }
 
 function decodeRgbFrames(videoPath: string): Buffer {
-  const outputArguments = ['-vsync', 'passthrough', '-pix_fmt', 'rgb24', '-f', 'rawvideo', '-'];
+  const outputArguments = [
+    '-vsync',
+    'passthrough',
+    '-enc_time_base',
+    '1/1000',
+    '-pix_fmt',
+    'rgb24',
+    '-f',
+    'rawvideo',
+    '-',
+  ];
   return execFileSync('ffmpeg', ['-v', 'error', '-i', videoPath, ...outputArguments], { maxBuffer: 2 ** 30 });
 }
 
@@ -112,17 +124,24 @@ describe.each(corpusFiles.filter(({ format }) => format === 'gif'))('GIF to MP4 
   });
 });
 
+/** Returns the frame that is displayed at `timeMs`. */
+function extractPngFrame(videoPath: string, timeMs: number, { width, height }: Size): Buffer {
+  const filter = `trim=end=${(timeMs + 1) / 1000},scale=${width}:${height},reverse`;
+  const outputArguments = ['-vf', filter, '-frames:v', '1', '-c:v', 'png', '-f', 'image2pipe', '-'];
+  return execFileSync('ffmpeg', ['-v', 'error', '-t', '1', '-i', videoPath, ...outputArguments]);
+}
+
 function readColumn(pixels: PixelBuffer, x: number): number[] {
   return Array.from({ length: pixels.height }, (_, y) => getPixel(pixels, x, y)).flat();
 }
 
-it.each(corpusVideos)('GIF Maker draws no line on the edges of $path at an odd width', async (file) => {
+it.each(corpusVideos)('GIF Maker keeps the edge pixels of $path at an odd width', async (file) => {
   const harness = await createFfmpegHarness();
   const [input] = (await harness.importFiles(
     [{ name: 'clip', bytes: readFileSync(file.absolutePath) }],
     'video',
   )) as [VideoInput];
-  const framePlan = planClipFrames({ startMs: 200, endMs: 600, frameRate: 5 });
+  const framePlan = planClipFrames({ startMs: 210, endMs: 610, frameRate: 5 });
   const task = createClipGifTask(input, framePlan, {
     size: getGifSize(input, ODD_WIDTH_PX),
     isLooping: true,
@@ -132,10 +151,8 @@ it.each(corpusVideos)('GIF Maker draws no line on the edges of $path at an odd w
   const frame = await readGifFrame(readFileSync(toPath(items[0]?.outputs[0]?.uri ?? '')), 1);
   expect(frame.width).toBe(ODD_WIDTH_PX);
   expect(frame.height).toBe(Math.round((ODD_WIDTH_PX * input.height) / input.width));
-  for (const [edgeX, innerX] of [
-    [0, 1],
-    [ODD_WIDTH_PX - 1, ODD_WIDTH_PX - 2],
-  ] as const) {
-    expect(getMeanDifference(readColumn(frame, edgeX), readColumn(frame, innerX))).toBeLessThan(15);
+  const sourceFrame = await readPixels(extractPngFrame(file.absolutePath, SECOND_FRAME_TIME_MS, frame));
+  for (const edgeX of [0, ODD_WIDTH_PX - 1]) {
+    expect(getMeanDifference(readColumn(frame, edgeX), readColumn(sourceFrame, edgeX))).toBeLessThan(10);
   }
 });

@@ -10,6 +10,7 @@ export class FakeVideoPlayer {
   playing = false;
   muted = false;
   currentTime = 0;
+  duration = Infinity;
 
   constructor(readonly source: { uri: string }) {
     FakeVideoPlayer.instances.add(this);

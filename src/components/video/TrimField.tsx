@@ -107,7 +107,12 @@ export function TrimField({
   return (
     <View className="gap-3 rounded-2xl bg-surface p-3">
       <GestureDetector gesture={drag}>
-        <View aria-hidden collapsable={false} style={{ paddingHorizontal: HANDLE_WIDTH }}>
+        <View
+          aria-hidden
+          collapsable={false}
+          className="rounded-lg bg-highlight"
+          style={{ paddingHorizontal: HANDLE_WIDTH }}
+        >
           <View
             testID="trim-strip"
             className="h-14"

@@ -1,7 +1,7 @@
 import { useEvent, useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -27,7 +27,7 @@ interface VideoPreviewProps {
   /** Each new value pauses the video at that time. */
   seekTimeMs?: number;
   isMuted?: boolean;
-  /** Plays shortly after the mount and after each seek. */
+  /** Plays shortly after the mount and after each change of `loopRange`. */
   autoplays?: boolean;
   /** Covers the video while it is paused. */
   stillUri?: string;
@@ -72,11 +72,23 @@ export function VideoPreview({
   if (isPlaying && !hasPlayed) setHasPlayed(true);
   const isLooping = loopRange !== undefined;
   const hasFailed = status === 'error';
+  // Android also reports the end of playback after a seek to the end of a paused video.
+  const isPlayRequestedRef = useRef(false);
+  const startMs = loopRange?.startMs ?? 0;
+  const endMs = loopRange?.endMs;
+
+  const startPlayback = useCallback(() => {
+    const remainingMs = (endMs ?? player.duration * 1000) - player.currentTime * 1000;
+    if (player.currentTime > 0 && remainingMs < SEEK_TOLERANCE_MS) seekPlayer(player, startMs);
+    isPlayRequestedRef.current = true;
+    player.play();
+  }, [player, startMs, endMs]);
 
   useEffect(() => configurePlayer(player, isMuted, isLooping), [player, isMuted, isLooping]);
 
   useEffect(() => {
     if (seekTimeMs === undefined) return;
+    isPlayRequestedRef.current = false;
     player.pause();
     seekPlayer(player, seekTimeMs);
   }, [player, seekTimeMs]);
@@ -84,9 +96,9 @@ export function VideoPreview({
   useEffect(() => {
     if (!isFocused) player.pause();
     if (!isFocused || !autoplays || prefersReducedMotion) return undefined;
-    const timer = setTimeout(() => player.play(), AUTOPLAY_DELAY_MS);
+    const timer = setTimeout(startPlayback, AUTOPLAY_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [player, isFocused, autoplays, prefersReducedMotion, seekTimeMs]);
+  }, [player, isFocused, autoplays, prefersReducedMotion, startPlayback]);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (!loopRange || !player.playing) return;
@@ -97,13 +109,14 @@ export function VideoPreview({
   });
 
   useEventListener(player, 'playToEnd', () => {
-    seekPlayer(player, loopRange?.startMs ?? 0);
+    if (!isPlayRequestedRef.current) return;
+    seekPlayer(player, startMs);
     if (loopRange) player.play();
     else player.pause();
   });
 
   function togglePlayback(): void {
-    if (!isPlaying) return player.play();
+    if (!isPlaying) return startPlayback();
     player.pause();
     onPause?.(player.currentTime * 1000);
   }

@@ -8,11 +8,8 @@ import { renderScene, type ImageEncoding } from '@/services/encodeImage';
 import type { JobContext } from '@/services/jobTask';
 import { withFrameReader } from '@/services/video/withFrameReader';
 
-/** Assumed for a file that declares no frame rate. */
-const DEFAULT_FRAME_RATE = 30;
-
 function getFrameDurationMs({ frameRate }: VideoInfo): number {
-  return 1000 / (frameRate || DEFAULT_FRAME_RATE);
+  return 1000 / frameRate;
 }
 
 export function getFrameCount(video: VideoInfo): number {

@@ -45,6 +45,8 @@ describe('from a clip', () => {
     fireEvent(screen.getByTestId('trim-strip', { includeHiddenElements: true }), 'layout', {
       nativeEvent: { layout: { width: 300 } },
     });
+    // Gesture Handler adopts the callbacks of a render asynchronously.
+    await new Promise(setImmediate);
     fireGestureHandler(getByGestureTestId('trim-drag'), [{ x: 70 }, { x: 80 }, { x: 220 }]);
     await waitFor(() => expect(screen.getByTestId('trim-end')).toHaveTextContent('0:20.0'));
     expect(screen.getByTestId('trim-start')).toHaveTextContent('0:05.0');

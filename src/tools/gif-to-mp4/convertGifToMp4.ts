@@ -55,7 +55,12 @@ export async function convertGifToMp4(context: JobContext, input: ImageInput): P
   });
 
   const outputUri = context.createFileUri('mp4');
-  const plan = { ...size, frames, outputUri, videoBitrate: planGifVideoBitrate(size, delaysMs) };
+  const plan = {
+    ...size,
+    frames,
+    outputUri,
+    videoBitrate: planGifVideoBitrate(size, delaysMs, input.byteCount),
+  };
   await withStallTimeout(
     (onProgress, callSignal) => device.videoCodec.encodeFrames(plan, onProgress, callSignal),
     (fraction) => reportProgress(FRAME_PROGRESS_SHARE + fraction * (1 - FRAME_PROGRESS_SHARE)),

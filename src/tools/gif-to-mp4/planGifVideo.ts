@@ -5,7 +5,10 @@ const MIN_SIDE_PX = 176;
 const MAX_SHORT_SIDE_PX = 1080;
 const MAX_LONG_SIDE_PX = 1920;
 /** Dithering and hard edges need more bits than camera footage. */
-const BITS_PER_PIXEL = 0.3;
+const MAX_BITS_PER_PIXEL = 0.3;
+const MIN_BITS_PER_PIXEL = 0.1;
+/** A GIF that is small for its pixel count has simple content, which needs fewer bits. */
+const SOURCE_BITRATE_SHARE = 0.5;
 const MIN_BITRATE = 500_000;
 const MAX_BITRATE = 20_000_000;
 
@@ -38,7 +41,17 @@ export function getTotalDurationMs(delaysMs: number[]): number {
   return delaysMs.reduce((total, delayMs) => total + delayMs, 0);
 }
 
-export function planGifVideoBitrate({ width, height }: Size, delaysMs: number[]): number {
-  const frameRate = (1000 * delaysMs.length) / getTotalDurationMs(delaysMs);
-  return Math.round(clampNumber(width * height * frameRate * BITS_PER_PIXEL, MIN_BITRATE, MAX_BITRATE));
+export function planGifVideoBitrate(
+  { width, height }: Size,
+  delaysMs: number[],
+  gifByteCount: number,
+): number {
+  const durationSeconds = getTotalDurationMs(delaysMs) / 1000;
+  const pixelRate = (width * height * delaysMs.length) / durationSeconds;
+  const bitrate = clampNumber(
+    (SOURCE_BITRATE_SHARE * 8 * gifByteCount) / durationSeconds,
+    pixelRate * MIN_BITS_PER_PIXEL,
+    pixelRate * MAX_BITS_PER_PIXEL,
+  );
+  return Math.round(clampNumber(bitrate, MIN_BITRATE, MAX_BITRATE));
 }

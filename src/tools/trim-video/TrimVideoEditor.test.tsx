@@ -43,6 +43,13 @@ it('returns to the start when playback passes the end of the range', async () =>
   expect(getPlayer()).toMatchObject({ playing: true, currentTime: 0.1 });
 });
 
+it('stays paused when the end handle reaches the end of the video', async () => {
+  await openTool('trim-video', [clip]);
+  for (const testId of ['toggle-playback', 'trim-end-previous', 'trim-end-next']) await pressControl(testId);
+  getPlayer().events.emit('playToEnd');
+  expect(getPlayer()).toMatchObject({ playing: false, currentTime: 5 });
+});
+
 it('deletes the filmstrip when the screen closes', async () => {
   const device = await openTool('trim-video', [clip]);
   const listThumbnails = () => device.files.listAllFiles().filter((path) => path.includes('/thumbnails/'));
