@@ -6,15 +6,22 @@ import { ToolSections } from '@/components/catalog/ToolSections';
 import { InputStep } from '@/components/tool/InputStep';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, StackHeader } from '@/components/ui/Screen';
+import type { AppError } from '@/domain/errors';
 import { MAX_BATCH_COUNT } from '@/domain/limits';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAccent } from '@/hooks/useSetting';
 import { useToolNavigation } from '@/hooks/useToolNavigation';
 import type { ImportResult } from '@/services/importMedia';
+import { colors } from '@/theme/tokens';
 
 import { listMatchingTools } from './listMatchingTools';
 import { MediaCard } from './MediaCard';
 import { useChosenMedia, type MediaSource } from './useChosenMedia';
+
+/** A video among other files. The error's own text speaks of "this tool", and none is chosen yet. */
+function isSelectionError(error: AppError | null): boolean {
+  return error?.code === 'expected-image';
+}
 
 function MatchingTools({
   result: { inputs, rejectedFiles },
@@ -23,11 +30,14 @@ function MatchingTools({
   result: ImportResult;
   onChange(): void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'library']);
   const { formatError } = useFormatters();
   const { openToolWithInputs } = useToolNavigation();
   const skippedLines = rejectedFiles.map(({ name, error }) =>
-    t('input.skipped', { name, reason: formatError(error).title }),
+    t('input.skipped', {
+      name,
+      reason: isSelectionError(error) ? t('library:chooser.selectionRule') : formatError(error).title,
+    }),
   );
   return (
     <ScrollView
@@ -54,6 +64,9 @@ export function ChooseToolScreen(source: MediaSource): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const accent = useAccent();
   const { mediaImport, result, error, isLoading, pickMedia, clearMedia } = useChosenMedia(source);
+  const heading = isSelectionError(error)
+    ? { icon: 'alert-circle-outline' as const, color: colors.error, title: t('chooser.selectionRule') }
+    : { icon: 'images-outline' as const, color: accent, title: t('common:home.start.title') };
   return (
     <Screen>
       <StackHeader title={t('chooser.title')} />
@@ -61,16 +74,11 @@ export function ChooseToolScreen(source: MediaSource): ReactElement {
         <MatchingTools result={result} onChange={clearMedia} />
       ) : (
         <InputStep
-          introduction={{
-            icon: 'images-outline',
-            color: accent,
-            title: t('common:home.start.title'),
-            message: t('chooser.message', { limit: MAX_BATCH_COUNT }),
-          }}
+          introduction={{ ...heading, message: t('chooser.message', { limit: MAX_BATCH_COUNT }) }}
           kind="any"
           mediaImport={mediaImport}
           isPicking={isLoading}
-          error={error}
+          error={isSelectionError(error) ? null : error}
           onPick={pickMedia}
         />
       )}

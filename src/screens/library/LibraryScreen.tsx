@@ -14,6 +14,7 @@ import { useServices } from '@/providers/ServicesProvider';
 import { colors } from '@/theme/tokens';
 
 import { DeleteDialog } from './DeleteDialog';
+import { DraftsTab } from './DraftsTab';
 import { OutputsTab } from './OutputsTab';
 import { PaletteTab } from './PaletteTab';
 import { PresetsTab } from './PresetsTab';
@@ -76,6 +77,7 @@ export function LibraryScreen(): ReactElement {
       </TabHeader>
       <PillTabs activeTabId={activeTabId} />
       {activeTabId === 'outputs' && <OutputsTab totals={totals} />}
+      {activeTabId === 'drafts' && <DraftsTab />}
       {activeTabId === 'presets' && <PresetsTab />}
       {activeTabId === 'palette' && <PaletteTab />}
       <DeleteDialog

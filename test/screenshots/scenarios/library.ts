@@ -83,6 +83,16 @@ export const scenarios: ScreenshotScenarios = {
     await press('reveal-delete');
     await capture('library-preset-delete');
   },
+  async palette({ open, press, pickSamples, waitForTestId, capture }) {
+    await open('/tool/extract-palette');
+    await pickSamples(['sunset.heic']);
+    await waitForTestId('color-count');
+    await press('save-to-palette');
+    await waitForTestId('toast');
+    await open('/library?tab=palette');
+    await waitForTestId('color-row');
+    await capture('library-palette');
+  },
   async chooser({ open, press, pickSamples, pickFiles, waitForTestId, capture }) {
     await open('/');
     await press('start-with-photo');
