@@ -23,13 +23,14 @@ import { createImageScene } from '@/services/drawing/scene';
 import { CropOverlay } from './CropOverlay';
 import { dragRect, findHandle } from './cropRect';
 
-const CONTENT_INSET_DP = 20;
+/** Leaves room for the handles and the badge. */
+const CONTENT_INSET_DP = 26;
 const HANDLE_TOLERANCE_DP = 24;
 const MIN_SIDE_DP = 44;
 
 function Badge({ label }: { label: string }): ReactElement {
   return (
-    <View pointerEvents="none" className="absolute bottom-2 self-center rounded-full bg-scrim px-2.5 py-1">
+    <View pointerEvents="none" className="absolute bottom-0 self-center rounded-full bg-scrim px-2.5 py-0.5">
       <AppText testID="crop-badge" variant="caption" isTabular>
         {label}
       </AppText>

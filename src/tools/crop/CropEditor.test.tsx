@@ -45,10 +45,10 @@ it('derives the height from a typed width at a fixed ratio', async () => {
 
 it('resizes the frame when its edge is dragged', async () => {
   const { device } = await openCrop();
-  // At this size, the image is shown at scale 1 inside an inset of 20.
-  await layOutPreview(400, 280);
+  // At this size, the image is shown at scale 1 inside an inset of 26.
+  await layOutPreview(412, 292);
   await waitForOutput();
-  const [start, end] = [380, 280].map((x) => ({ x, y: 140 }));
+  const [start, end] = [386, 286].map((x) => ({ x, y: 140 }));
   act(() => fireGestureHandler(getByGestureTestId('crop-pan'), [start, start, end, end]));
   await waitFor(() => expect(screen.getByTestId('crop-width')).toHaveDisplayValue('260'));
   expect(await readSavedMetadata(device)).toMatchObject({ width: 260, height: 240 });

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CropFrame } from '@/components/crop/CropFrame';
 import { getLargestRect } from '@/components/crop/cropRect';
 import { createCropScene } from '@/components/crop/cropScene';
+import { FieldColumns } from '@/components/crop/FieldColumns';
 import { FormatField } from '@/components/tool/FormatField';
 import { ToolLayout } from '@/components/tool/ToolLayout';
 import { Card } from '@/components/ui/Card';
@@ -89,20 +89,19 @@ export function CropEditor(): ReactElement {
       <RatioPicker options={ratioOptions} value={ratioOption} onChange={selectRatio} />
       <Card key={fieldsKey}>
         {FIELD_ROWS.map((fields) => (
-          <View key={fields.join()} className="flex-row gap-5">
+          <FieldColumns key={fields.join()}>
             {fields.map((field) => (
-              <View key={field} className="flex-1">
-                <NumberField
-                  label={t(`fields.${field}`)}
-                  unit={t('common:units.px')}
-                  testID={`crop-${field}`}
-                  value={invalidFields.includes(field) ? null : rect[field]}
-                  onChange={(value) => changeField(field, value)}
-                  {...getFieldRule(field, constraints)}
-                />
-              </View>
+              <NumberField
+                key={field}
+                label={t(`fields.${field}`)}
+                unit={t('common:units.px')}
+                testID={`crop-${field}`}
+                value={invalidFields.includes(field) ? null : rect[field]}
+                onChange={(value) => changeField(field, value)}
+                {...getFieldRule(field, constraints)}
+              />
             ))}
-          </View>
+          </FieldColumns>
         ))}
       </Card>
       <FormatField {...formatField} />

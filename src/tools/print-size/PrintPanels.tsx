@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { placeRect, resizeRect, type CropConstraints } from '@/components/crop/cropRect';
+import { FieldColumns } from '@/components/crop/FieldColumns';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Note } from '@/components/ui/Notice';
@@ -104,20 +105,19 @@ export function CustomPanel({
         onChange={(nextUnit) => onChange({ unit: nextUnit })}
       />
       <Card>
-        <View key={unit} className="flex-row gap-5">
+        <FieldColumns key={unit}>
           {(['width', 'height'] as const).map((side) => (
-            <View key={side} className="flex-1">
-              <NumberField
-                label={t(`fields.${side}`)}
-                unit={t(`print.units.${unit}`)}
-                testID={`print-${side}`}
-                value={fields[side] && fromMillimeters(fields[side], unit)}
-                onChange={(length) => onChange({ [side]: length && toMillimeters(length, unit) })}
-                {...LENGTH_RULES[unit]}
-              />
-            </View>
+            <NumberField
+              key={side}
+              label={t(`fields.${side}`)}
+              unit={t(`print.units.${unit}`)}
+              testID={`print-${side}`}
+              value={fields[side] && fromMillimeters(fields[side], unit)}
+              onChange={(length) => onChange({ [side]: length && toMillimeters(length, unit) })}
+              {...LENGTH_RULES[unit]}
+            />
           ))}
-        </View>
+        </FieldColumns>
         <NumberField
           label={t('print.resolution')}
           unit="DPI"

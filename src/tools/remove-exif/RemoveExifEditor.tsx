@@ -28,6 +28,7 @@ export function RemoveExifEditor(): ReactElement {
     <ToolLayout
       job={job}
       preview={<ImagePreview key={input.id} source={getImageSource(input)} />}
+      isPreviewCompact
       resultSummary={<RemovalSummary items={job.items} />}
       startLabel={t('remove.start', { count: inputs.length })}
     >

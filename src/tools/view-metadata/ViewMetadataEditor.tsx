@@ -67,6 +67,7 @@ export function ViewMetadataEditor(): ReactElement {
       <ToolHeader continuedFiles={[input]} />
       <ToolPanes
         preview={<ImagePreview source={getImageSource(input)} />}
+        isPreviewCompact
         summary={
           <View className="flex-row items-center gap-2">
             <View testID="photo-summary" accessible className="flex-1">

@@ -4,7 +4,7 @@ import type { ScenarioContext, ScreenshotScenarios } from '../ScreenshotScenario
 async function dragRightEdge({ page }: ScenarioContext, offsetX: number): Promise<void> {
   const box = await page.getByTestId('preview-canvas').boundingBox();
   if (!box) throw new Error('preview-canvas has no bounding box');
-  const [x, y] = [box.x + box.width - 20, box.y + box.height / 2];
+  const [x, y] = [box.x + box.width - 26, box.y + box.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + offsetX, y, { steps: 5 });
