@@ -30,12 +30,6 @@ export function CustomFields({ form, onChange }: CustomFieldsProps): ReactElemen
   const { t } = useTranslation(['video', 'common']);
   return (
     <>
-      <ChipGroup
-        label={t('compress.resolution')}
-        options={RESOLUTION_OPTIONS}
-        value={form.maxShortSide}
-        onChange={(maxShortSide) => onChange({ maxShortSide })}
-      />
       <SegmentedControl
         label={t('compress.limitBy')}
         options={LIMIT_KINDS.map((value) => ({
@@ -72,6 +66,12 @@ export function CustomFields({ form, onChange }: CustomFieldsProps): ReactElemen
           />
         )}
       </Card>
+      <ChipGroup
+        label={t('compress.resolution')}
+        options={RESOLUTION_OPTIONS}
+        value={form.maxShortSide}
+        onChange={(maxShortSide) => onChange({ maxShortSide })}
+      />
     </>
   );
 }

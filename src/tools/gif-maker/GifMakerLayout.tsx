@@ -54,7 +54,12 @@ export function GifMakerLayout({
   function renderEstimate(): ReactElement {
     if (byteCount <= GIF_WARNING_BYTE_COUNT) return <Note testID="gif-estimate" message={estimate} />;
     return (
-      <Notice tone="warning" testID="large-gif-warning" title={estimate} message={t('maker.largeWarning')} />
+      <Notice
+        tone="warning"
+        testID="large-gif-warning"
+        title={`${frameCountText} · ${sizeText}`}
+        message={t('maker.largeWarning')}
+      />
     );
   }
 
