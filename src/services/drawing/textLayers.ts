@@ -70,9 +70,8 @@ export function createTextScene(
         const isDark = getLuminance(toRgbColor(layer.color)) < DARK_TEXT_LUMINANCE;
         const shadowPaint = disposeLater(createPaint(isDark ? contentColors.white : contentColors.black));
         shadowPaint.setAlphaf(SHADOW.opacity);
-        shadowPaint.setMaskFilter(
-          disposeLater(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true)),
-        );
+        // The native mask filter has no `dispose` method, despite its type.
+        shadowPaint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true));
         const scale = getTextScale(layer, size);
         canvas.save();
         canvas.translate(layer.x * size.width, layer.y * size.height);
