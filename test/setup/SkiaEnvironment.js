@@ -7,8 +7,6 @@ module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initializeCanvasKit();
-    // CanvasKit checks gradient colors with instanceof, which fails for the sandbox's own Float32Array.
-    this.global.Float32Array = Float32Array;
     // heic-decode needs Node's TextDecoder; inside the sandbox Expo's UTF-8-only one replaces it.
     this.global.decodeHeic = decodeHeic;
   }
