@@ -14,11 +14,13 @@ const CELL_MEAN_SHADER = `
 uniform shader image;
 uniform vec2 size;
 uniform vec2 cellSize;
-uniform vec2 sampleCount;
+uniform vec2 pixelsPerUnit;
 
 vec4 main(vec2 position) {
   vec2 origin = floor(position) * cellSize;
-  vec2 spacing = min(cellSize, size - origin) / sampleCount;
+  vec2 extent = min(cellSize, size - origin);
+  vec2 sampleCount = clamp(ceil(extent * pixelsPerUnit / 2.0), 1.0, ${MAX_SAMPLES_PER_SIDE}.0);
+  vec2 spacing = extent / sampleCount;
   vec4 sum = vec4(0.0);
   for (float row = 0.5; row < ${MAX_SAMPLES_PER_SIDE}.0; row++) {
     if (row > sampleCount.y) break;
@@ -32,13 +34,10 @@ vec4 main(vec2 position) {
 
 /** Gives the unit square at (column, row) the mean color of that cell. `cellSize` is in the coordinates of `size`. */
 export function createCellMeanShader(image: SkImage, size: Size, cellSize: Size): ShaderFactory {
-  const sampleCounts = [
-    (cellSize.width * image.width()) / size.width,
-    (cellSize.height * image.height()) / size.height,
-  ].map((sidePx) => Math.min(MAX_SAMPLES_PER_SIDE, Math.ceil(sidePx / 2)));
+  const pixelsPerUnit = [image.width() / size.width, image.height() / size.height];
   return createRuntimeShader(
     CELL_MEAN_SHADER,
-    [size.width, size.height, cellSize.width, cellSize.height, ...sampleCounts],
+    [size.width, size.height, cellSize.width, cellSize.height, ...pixelsPerUnit],
     [createImageShader(image, size)],
   );
 }

@@ -1,4 +1,4 @@
-import { BlendMode, Skia, TileMode, type SkImage, type SkShader } from '@shopify/react-native-skia';
+import { BlendMode, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { toRect, type Size } from '@/domain/geometry';
 import type { Scene } from '@/services/drawing/scene';
@@ -65,6 +65,17 @@ vec4 main(vec2 position) {
   return color;
 }`;
 
+/** Black that is clear in the middle and has the opacity `amount` in the corners. */
+const VIGNETTE_SHADER = `
+uniform vec2 size;
+uniform float amount;
+
+vec4 main(vec2 position) {
+  vec2 offset = position / size - 0.5;
+  float cornerProximity = 2.0 * dot(offset, offset);
+  return vec4(0.0, 0.0, 0.0, amount * cornerProximity * cornerProximity);
+}`;
+
 /** Returns `grade` reduced toward no change. `intensity` is 0 to 1. */
 export function scaleGrade(grade: ColorGrade, intensity: number): ColorGrade {
   const { blackLevels = [0, 0, 0], whiteLevels = [1, 1, 1], ...amounts } = grade;
@@ -111,18 +122,6 @@ function createColorMatrix(grade: ColorGrade): number[] {
   return [...rows, 0, 0, 0, 1, 0];
 }
 
-/** Black that is clear in the middle and has the opacity `amount` in the corners. */
-function createVignetteShader({ width, height }: Size, amount: number): SkShader {
-  return Skia.Shader.MakeRadialGradient(
-    { x: 0.5, y: 0.5 },
-    Math.SQRT1_2,
-    [0, 0, 0.08, 0.38, 1].map((fraction) => Float32Array.of(0, 0, 0, fraction * amount)),
-    null,
-    TileMode.Clamp,
-    Skia.Matrix().scale(width, height),
-  );
-}
-
 /** Leaves out each step that would change nothing. */
 export function createColorGradeScene(image: SkImage, size: Size, grade: ColorGrade): Scene {
   const createShader = applyToneCurve(applySharpening(createImageShader(image, size), size, grade), grade);
@@ -135,8 +134,13 @@ export function createColorGradeScene(image: SkImage, size: Size, grade: ColorGr
       canvas.drawRect(toRect(size), paint);
       if (!grade.vignette) return;
 
+      const createVignette = createRuntimeShader(
+        VIGNETTE_SHADER,
+        [size.width, size.height, grade.vignette],
+        [],
+      );
       const vignettePaint = disposeLater(Skia.Paint());
-      vignettePaint.setShader(disposeLater(createVignetteShader(size, grade.vignette)));
+      vignettePaint.setShader(createVignette(disposeLater));
       vignettePaint.setBlendMode(BlendMode.SrcATop);
       canvas.drawRect(toRect(size), vignettePaint);
     },

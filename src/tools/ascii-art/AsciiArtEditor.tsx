@@ -24,7 +24,13 @@ import { loadTypeface } from '@/services/drawing/text';
 import { createBatchTask } from '@/services/jobTask';
 
 import { createAsciiArt, INK_STYLES, type AsciiOptions } from './asciiScene';
-import { getGridSize, MAX_COLUMN_COUNT, MIN_COLUMN_COUNT, type CharacterSetName } from './asciiText';
+import {
+  getGridSize,
+  getSampleSide,
+  MAX_COLUMN_COUNT,
+  MIN_COLUMN_COUNT,
+  type CharacterSetName,
+} from './asciiText';
 import { ASCII_FORMATS, exportAsciiArt, type AsciiFormat } from './exportAsciiArt';
 
 const CHARACTER_SET_SAMPLES: [CharacterSetName, string][] = [
@@ -47,7 +53,7 @@ export function AsciiArtEditor(): ReactElement {
   });
   const [format, setFormat] = useState<AsciiFormat>('png');
 
-  const preview = usePreviewImage(getImageSource(input));
+  const preview = usePreviewImage(getImageSource(input), getSampleSide(input));
   const typeface = useAsyncResult(useCallback(() => loadTypeface(fontReader, 'mono'), [fontReader]));
   useDisposal(typeface.value);
   const error = preview.error ?? typeface.error;
@@ -105,7 +111,12 @@ export function AsciiArtEditor(): ReactElement {
       </Card>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <View className="grow">
-          <FormatField formats={ASCII_FORMATS} value={format} onChange={setFormat} hasAlpha={false} />
+          <FormatField<AsciiFormat>
+            formats={ASCII_FORMATS}
+            value={format}
+            onChange={setFormat}
+            hasAlpha={false}
+          />
         </View>
         {art && (
           <Chip

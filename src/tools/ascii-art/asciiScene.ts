@@ -130,7 +130,7 @@ function createAsciiScene(
   };
 }
 
-/** `image` is a reduced copy of the photo, which has several pixels for each character even at 200 columns. */
+/** `image` is the photo reduced to about `getSampleSide`, because its cells are averaged on the calling thread. */
 export function createAsciiArt(
   image: SkImage,
   photoSize: Size,

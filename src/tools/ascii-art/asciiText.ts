@@ -10,6 +10,8 @@ export const CELL_HEIGHT_RATIO = 2;
 /** Bounds the work and the output size for a very tall image. */
 const MAX_ROW_COUNT = 600;
 
+const SAMPLE_PIXELS_PER_COLUMN = 3;
+
 /** Each runs from the least ink to the most, as measured in the bundled font. */
 export const CHARACTER_SETS = {
   classic: ' .:;=*x#%@',
@@ -32,6 +34,12 @@ export function getGridSize(size: Size, columnCount: number): Size {
   const rowsPerColumn = size.height / size.width / CELL_HEIGHT_RATIO;
   const width = clampNumber(Math.floor(MAX_ROW_COUNT / rowsPerColumn), 1, columnCount);
   return { width, height: clampNumber(Math.round(width * rowsPerColumn), 1, MAX_ROW_COUNT) };
+}
+
+/** Returns the long side of the smallest copy of a photo that is detailed enough for every column count. */
+export function getSampleSide(size: Size): number {
+  const grid = getGridSize(size, MAX_COLUMN_COUNT);
+  return SAMPLE_PIXELS_PER_COLUMN * Math.max(grid.width, grid.height * CELL_HEIGHT_RATIO);
 }
 
 function getLumas({ data }: PixelBuffer): Int16Array {

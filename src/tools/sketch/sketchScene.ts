@@ -17,7 +17,7 @@ export interface SketchOptions {
 }
 
 /** Each pair is the value at strength 0 and at strength 100. */
-const EDGE_THRESHOLDS = [0.3, 0.245] as const;
+const EDGE_THRESHOLDS = [0.3, 0.263] as const;
 const LINE_GAINS = [2, 7] as const;
 const SHADE_GAINS = [0.2, 1.15] as const;
 

@@ -16,8 +16,8 @@ import { contentColors } from '@/theme/tokens';
 /** The long side to which a photo is reduced for `createStrokeMap`. Reducing it also averages out sensor noise. */
 export const STROKE_MAP_SIDE_PX = 1280;
 
-/** Keeps lines at least a pixel wide in a small image. */
-const MIN_STROKE_SCALE = 0.6;
+/** A small image is not reduced, so a blur of at least this scale has to remove its noise. */
+const MIN_STROKE_SCALE = 0.8;
 
 /** The blur of the red, green and blue channel, in pixels at `STROKE_MAP_SIDE_PX`. */
 const BLUR_SIGMAS = [0.9, 2.1, 60];
