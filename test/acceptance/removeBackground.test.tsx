@@ -1,7 +1,14 @@
 import { createTestDevice, type TestDevice } from '@test/device/createTestDevice';
-import { performGesture } from '@test/support/canvasGestures';
+import { dragThrough } from '@test/support/editorSteps';
 import { getPixel, readPixels } from '@test/support/imageFixtures';
-import { openTool, pickFiles, pressControl, saveOutput, waitForOutput } from '@test/support/renderApp';
+import {
+  layOutPreview,
+  openTool,
+  pickFiles,
+  pressControl,
+  saveOutput,
+  waitForOutput,
+} from '@test/support/renderApp';
 import {
   createPngBytes,
   createPortraitBytes,
@@ -28,7 +35,8 @@ async function getSavedPixel(device: TestDevice, x: number, y: number) {
 }
 
 async function eraseCenter(): Promise<void> {
-  await performGesture('stroke-pan', PORTRAIT_SIDE, [
+  await layOutPreview(PORTRAIT_SIDE, PORTRAIT_SIDE);
+  await dragThrough('stroke-pan', [
     { x: 140, y: 160 },
     { x: 180, y: 160 },
   ]);

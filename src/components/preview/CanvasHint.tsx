@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 export function CanvasHint({ message }: { message: string }): ReactElement {
   return (
     <View pointerEvents="none" className="absolute inset-x-12 bottom-2 items-center">
-      <View className="rounded-2xl bg-scrim px-3 py-1.5">
+      <View className="rounded-2xl border border-track bg-surface px-3 py-1.5">
         <AppText variant="chip" className="text-center" maxFontSizeMultiplier={1.3}>
           {message}
         </AppText>

@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DiscardGuard } from '@/components/tool/DiscardGuard';
 import { FormatField } from '@/components/tool/FormatField';
@@ -48,21 +49,31 @@ export function SubjectToolLayout({
 
   const brushControls = (
     <>
-      <TileGroup<BrushMode>
-        label={t('subject.brush')}
-        columnCount={2}
-        value={brushMode}
-        onChange={setBrushMode}
-        options={[
-          { value: 'erase', icon: 'remove-circle-outline', label: t('subject.erase'), testID: 'brush-erase' },
-          {
-            value: 'restore',
-            icon: 'add-circle-outline',
-            label: t('subject.restore'),
-            testID: 'brush-restore',
-          },
-        ]}
-      />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <TileGroup<BrushMode>
+            label={t('subject.brush')}
+            columnCount={2}
+            value={brushMode}
+            onChange={setBrushMode}
+            options={[
+              {
+                value: 'erase',
+                icon: 'remove-circle-outline',
+                label: t('subject.erase'),
+                testID: 'brush-erase',
+              },
+              {
+                value: 'restore',
+                icon: 'add-circle-outline',
+                label: t('subject.restore'),
+                testID: 'brush-restore',
+              },
+            ]}
+          />
+        </View>
+        <UndoButtons history={selection.strokes} />
+      </View>
       <Card>
         <SliderField
           label={t('subject.brushSize')}
@@ -78,11 +89,7 @@ export function SubjectToolLayout({
 
   return (
     <>
-      <ToolLayout
-        job={sceneJob.job}
-        preview={isEditingMask ? maskCanvas : resultPreview}
-        headerActions={isEditingMask && <UndoButtons history={selection.strokes} />}
-      >
+      <ToolLayout job={sceneJob.job} preview={isEditingMask ? maskCanvas : resultPreview}>
         <SegmentedControl
           label={t('subject.panels')}
           value={isEditingMask}

@@ -33,6 +33,11 @@ it.each([
   expect(getPixel(pixels, CENTER + SUBJECT_RADIUS + 1, CENTER)[3]).toBeLessThan(25);
 });
 
+it('keeps a subject opaque up to the border of the photo', async () => {
+  const { pixels } = await detectWithMask(createPortraitMask(64, PORTRAIT_SIDE));
+  expect(getPixel(pixels, 0, 0)[3]).toBe(255);
+});
+
 it('keeps the edge of a full-resolution mask', async () => {
   const { pixels } = await detectWithMask(createPortraitMask(PORTRAIT_SIDE, SUBJECT_RADIUS + 2));
   expect(getPixel(pixels, CENTER + SUBJECT_RADIUS + 1, CENTER)[3]).toBe(255);

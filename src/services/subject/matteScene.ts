@@ -1,81 +1,87 @@
 import {
   AlphaType,
+  BlendMode,
   ColorType,
   FilterMode,
   MipmapMode,
   Skia,
   TileMode,
+  type SkColorFilter,
   type SkImage,
+  type SkPath,
   type SkShader,
 } from '@shopify/react-native-skia';
 
 import type { SubjectMask } from '@/domain/device/recognition';
 import { AppError } from '@/domain/errors';
-import { toRect, type Size } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
+import { averageMaskBlocks, listEdgeBlocks } from '@/domain/subject/maskBlocks';
 
+import { createBlendPaint } from '../drawing/blendPaint';
 import type { Scene } from '../drawing/scene';
 import { compileShader } from '../drawing/shaders';
 
 /** A mask with cells smaller than this already follows the photo, down to single hairs. */
 const MIN_REFINED_CELL_PX = 1.5;
 
-/** Removes the faint confidence that would leave a trace of the background in the output. */
-const LEVELS_SHADER = `
-uniform shader mask;
-vec4 main(vec2 position) {
-  return vec4(0.0, 0.0, 0.0, clamp((mask.eval(position).a - 0.04) / 0.92, 0.0, 1.0));
-}`;
+/** Removes the specks that a textured background leaves along a refined edge. */
+const SMOOTHING_SIGMA_PX = 1.5;
+
+/** Confidence outside these ranges becomes 0 or 1, so that no faint trace of the background remains. */
+const FINE_CONFIDENCE_RANGE = { minimum: 0.04, maximum: 0.96 };
+const COARSE_CONFIDENCE_RANGE = { minimum: 0.35, maximum: 0.75 };
 
 /**
  * Near the edge of a coarse mask, estimates the subject's and the background's color from the pixels that
  * are clearly on either side, and takes alpha from where the pixel's own color lies between the two.
- * Where the two colors are alike, the mask decides. Lengths are in mask cells.
+ * Where the two are alike or textured, or the pixel is no blend of them, the mask decides.
+ * Lengths are in mask cells.
  */
 const REFINEMENT_SHADER = `
 uniform shader mask;
+uniform shader blockMeans;
 uniform shader photo;
 uniform vec2 cellSize;
+uniform vec2 confidenceRange;
 
-const float EDGE_RADIUS = 2.0;
-const float SEARCH_RADIUS = 6.0;
-const int SAMPLE_COUNT = 24;
+const float MIN_RADIUS = 3.0;
+const float MAX_RADIUS = 8.0;
+const int SAMPLE_COUNT = 16;
+const float NOISE_VARIANCE = 0.005;
 const float GOLDEN_ANGLE = 2.39996;
 
-// Near 0 or 1 only when the mask agrees within EDGE_RADIUS.
-float getNeighborhoodMean(vec2 position) {
-  vec2 offset = cellSize * EDGE_RADIUS;
-  return (
-    mask.eval(position + vec2(offset.x, 0.0)).a + mask.eval(position - vec2(offset.x, 0.0)).a +
-    mask.eval(position + vec2(0.0, offset.y)).a + mask.eval(position - vec2(0.0, offset.y)).a
-  ) / 4.0;
-}
-
 vec4 main(vec2 position) {
-  float alpha = smoothstep(0.3, 0.7, mask.eval(position).a);
-  float edgeWeight = smoothstep(0.08, 0.25, 0.5 - abs(getNeighborhoodMean(position) - 0.5));
+  float alpha = smoothstep(confidenceRange.x, confidenceRange.y, mask.eval(position).a);
+  float edgeWeight = smoothstep(0.04, 0.12, 0.5 - abs(blockMeans.eval(position).a - 0.5));
   if (edgeWeight > 0.0) {
     vec3 color = photo.eval(position).rgb;
-    vec4 subjectSum = vec4(0.0);
-    vec4 backgroundSum = vec4(0.0);
-    vec2 supportCounts = vec2(0.0);
+    // The sums of the colors, and in alpha the sum of their squared lengths.
+    vec4 subject = vec4(0.0);
+    vec4 background = vec4(0.0);
+    vec2 weights = vec2(0.001);
     for (int index = 0; index < SAMPLE_COUNT; index++) {
       float angle = float(index) * GOLDEN_ANGLE;
-      float radius = mix(EDGE_RADIUS, SEARCH_RADIUS, float(index) / float(SAMPLE_COUNT));
+      float radius = mix(MIN_RADIUS, MAX_RADIUS, float(index) / float(SAMPLE_COUNT));
       vec2 samplePosition = position + cellSize * radius * vec2(cos(angle), sin(angle));
       vec3 sampleColor = photo.eval(samplePosition).rgb;
-      float mean = getNeighborhoodMean(samplePosition);
-      vec2 sides = smoothstep(0.8, 0.95, vec2(mean, 1.0 - mean));
-      vec3 difference = sampleColor - color;
-      vec4 weighted = vec4(sampleColor, 1.0) / (0.01 + dot(difference, difference));
-      subjectSum += sides.x * weighted;
-      backgroundSum += sides.y * weighted;
-      supportCounts += sides;
+      float mean = blockMeans.eval(samplePosition).a;
+      vec2 sides = smoothstep(0.88, 0.96, vec2(mean, 1.0 - mean));
+      vec4 moments = vec4(sampleColor, dot(sampleColor, sampleColor));
+      subject += sides.x * moments;
+      background += sides.y * moments;
+      weights += sides;
     }
-    vec3 background = backgroundSum.rgb / max(backgroundSum.a, 0.001);
-    vec3 axis = subjectSum.rgb / max(subjectSum.a, 0.001) - background;
-    float colorAlpha = smoothstep(0.2, 0.9, dot(color - background, axis) / max(dot(axis, axis), 0.001));
-    float support = min(1.0, min(supportCounts.x, supportCounts.y));
-    alpha = mix(alpha, colorAlpha, edgeWeight * support * smoothstep(0.06, 0.2, length(axis)));
+    subject /= weights.x;
+    background /= weights.y;
+    vec3 axis = subject.rgb - background.rgb;
+    float contrast = max(length(axis), 0.001);
+    float variance = subject.a - dot(subject.rgb, subject.rgb) + background.a - dot(background.rgb, background.rgb);
+    float fraction = clamp(dot(color - background.rgb, axis) / (contrast * contrast), 0.0, 1.0);
+
+    float support = smoothstep(0.5, 1.5, min(weights.x, weights.y));
+    float separation = smoothstep(1.5, 3.5, contrast / sqrt(max(variance, 0.0) + NOISE_VARIANCE));
+    float fit = 1.0 - smoothstep(0.22, 0.36, distance(color, background.rgb + fraction * axis) / contrast);
+    alpha = mix(alpha, smoothstep(0.3, 0.85, fraction), edgeWeight * support * separation * fit);
   }
   return vec4(0.0, 0.0, 0.0, alpha);
 }`;
@@ -94,24 +100,56 @@ function createStretchedShader(image: SkImage, size: Size): SkShader {
   return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, matrix);
 }
 
+function createLevelsFilter({ minimum, maximum }: typeof FINE_CONFIDENCE_RANGE): SkColorFilter {
+  const gain = 1 / (maximum - minimum);
+  return Skia.ColorFilter.MakeMatrix([...Array<number>(18).fill(0), gain, -minimum * gain]);
+}
+
+function createEdgePath(blocks: SubjectMask, size: Size): SkPath {
+  const width = size.width / blocks.width;
+  const height = size.height / blocks.height;
+  const builder = Skia.PathBuilder.Make();
+  for (const { x, y } of listEdgeBlocks(blocks))
+    builder.addRect({ x: x * width, y: y * height, width, height });
+  return builder.detach();
+}
+
 /** Draws `mask` as alpha at the size of the reduced `photo`, with its edges moved onto those of the photo. */
 export function createMatteScene(photo: SkImage, mask: SubjectMask): Scene {
   const size = { width: photo.width(), height: photo.height() };
   const cellSize = [size.width / mask.width, size.height / mask.height];
+  const isCoarse = Math.max(...cellSize) >= MIN_REFINED_CELL_PX;
+  const range = isCoarse ? COARSE_CONFIDENCE_RANGE : FINE_CONFIDENCE_RANGE;
   return {
     size,
     draw(canvas, disposeLater) {
-      const maskShader = disposeLater(createStretchedShader(disposeLater(createMaskImage(mask)), size));
-      const shader =
-        Math.max(...cellSize) < MIN_REFINED_CELL_PX
-          ? compileShader(LEVELS_SHADER).makeShaderWithChildren([], [maskShader])
-          : compileShader(REFINEMENT_SHADER).makeShaderWithChildren(cellSize, [
-              maskShader,
-              disposeLater(createStretchedShader(photo, size)),
-            ]);
-      const paint = disposeLater(Skia.Paint());
-      paint.setShader(disposeLater(shader));
-      canvas.drawRect(toRect(size), paint);
+      const stretchImage = (image: SkImage) => disposeLater(createStretchedShader(image, size));
+      const maskShader = stretchImage(disposeLater(createMaskImage(mask)));
+      const levels = disposeLater(createLevelsFilter(range));
+      const maskPaint = disposeLater(Skia.Paint());
+      maskPaint.setShader(maskShader);
+      maskPaint.setColorFilter(levels);
+      if (!isCoarse) return canvas.drawPaint(maskPaint);
+
+      const blocks = averageMaskBlocks(mask);
+      const children = [maskShader, stretchImage(disposeLater(createMaskImage(blocks))), stretchImage(photo)];
+      const uniforms = [...cellSize, range.minimum, range.maximum];
+      const edgePaint = disposeLater(createBlendPaint(BlendMode.Src));
+      edgePaint.setShader(
+        disposeLater(compileShader(REFINEMENT_SHADER).makeShaderWithChildren(uniforms, children)),
+      );
+
+      const blur = disposeLater(
+        Skia.ImageFilter.MakeBlur(SMOOTHING_SIGMA_PX, SMOOTHING_SIGMA_PX, TileMode.Decal, null),
+      );
+      const smoothingPaint = disposeLater(Skia.Paint());
+      smoothingPaint.setImageFilter(disposeLater(Skia.ImageFilter.MakeColorFilter(levels, blur)));
+
+      canvas.saveLayer(smoothingPaint);
+      canvas.drawPaint(maskPaint);
+      // The shader runs on the CPU, so it covers only the blocks along the edge.
+      canvas.drawPath(disposeLater(createEdgePath(blocks, size)), edgePaint);
+      canvas.restore();
     },
   };
 }

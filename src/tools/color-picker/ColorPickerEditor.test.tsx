@@ -1,5 +1,5 @@
-import { performGesture } from '@test/support/canvasGestures';
-import { openTool, pressControl } from '@test/support/renderApp';
+import { dragThrough } from '@test/support/editorSteps';
+import { layOutPreview, openTool, pressControl } from '@test/support/renderApp';
 import { createPngBytes } from '@test/support/subjectFixtures';
 import { screen } from '@testing-library/react-native';
 
@@ -23,7 +23,8 @@ it.each([
 
 it('picks the pixel where a drag ends, with a haptic', async () => {
   const device = await openGradient();
-  await performGesture('pick-drag', 160, [
+  await layOutPreview(160, 160);
+  await dragThrough('pick-drag', [
     { x: 100, y: 100 },
     { x: 25, y: 39 },
   ]);
@@ -39,7 +40,8 @@ it('moves by one pixel with a nudge button', async () => {
 
 it('offers no color for a transparent pixel', async () => {
   await openGradient();
-  await performGesture('pick-tap', 160, [{ x: 5, y: 5 }]);
+  await layOutPreview(160, 160);
+  await dragThrough('pick-tap', [{ x: 5, y: 5 }]);
   await screen.findByText('Opacity 0%');
   expect(screen.getByTestId('save-to-palette')).toBeDisabled();
 });

@@ -28,8 +28,9 @@ export function PickerCanvas({ photo, size, sample, showsHint, onPick }: PickerC
   const { t } = useTranslation('smart');
   const zoom = useZoom(size);
   const { viewport, contentSize } = zoom;
-  const livePixel = useSharedValue(sample.pixel);
-  useEffect(() => livePixel.set(sample.pixel), [livePixel, sample.pixel]);
+  const { pixel } = sample;
+  const livePixel = useSharedValue(pixel);
+  useEffect(() => livePixel.set(pixel), [livePixel, pixel]);
 
   function moveLoupe(viewPoint: Point): void {
     'worklet';
@@ -42,7 +43,11 @@ export function PickerCanvas({ photo, size, sample, showsHint, onPick }: PickerC
     .minDistance(2)
     .onStart(moveLoupe)
     .onUpdate(moveLoupe)
-    .onEnd(() => scheduleOnRN(onPick, livePixel.get()));
+    .onEnd((_event, isCompleted) => {
+      // A second finger cancels the drag: the user is zooming, not picking.
+      if (isCompleted) scheduleOnRN(onPick, livePixel.get());
+      else livePixel.set(pixel);
+    });
   const tap = Gesture.Tap()
     .withTestId('pick-tap')
     .maxDuration(MAX_TAP_DURATION_MS)

@@ -39,7 +39,7 @@ it('saves the colors to the palette in order', async () => {
   await pressControl('save-to-palette');
   await screen.findByText('Saved to Palette');
   expect(await createPaletteRepository(device.database).listColors()).toMatchObject(
-    HEX_COLORS.map((hex) => ({ hex })),
+    HEX_COLORS.map((hex) => ({ value: { hex } })),
   );
 });
 

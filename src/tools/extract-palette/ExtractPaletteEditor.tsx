@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScenePreview } from '@/components/preview/ScenePreview';
 import { AnalysisEmpty, AnalysisPending } from '@/components/tool/AnalysisStatus';
+import { OutputSummary } from '@/components/tool/OutputSummary';
 import { ToolLayout } from '@/components/tool/ToolLayout';
 import { Card } from '@/components/ui/Card';
 import { Chip, ScrollRow } from '@/components/ui/ChipGroup';
@@ -75,11 +76,15 @@ function PaletteEditor({ photo, sample, fonts }: PaletteEditorProps): ReactEleme
       />
     );
   }
+  const summaryDetail = t('palette.colorCount', { count: palette.length });
+  // The card is a new picture, so its size is not compared with the photo's.
+  const cardItems = job.items.map((item) => ({ ...item, inputs: [] }));
   return (
     <ToolLayout
       job={job}
       preview={<ScenePreview scene={scene} />}
-      summaryDetail={t('palette.colorCount', { count: palette.length })}
+      summaryDetail={summaryDetail}
+      resultSummary={<OutputSummary items={cardItems} inputs={[]} isStale={false} detail={summaryDetail} />}
     >
       <SwatchGrid palette={palette} />
       <ScrollRow>

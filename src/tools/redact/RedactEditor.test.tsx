@@ -1,7 +1,7 @@
 import type { TestDevice } from '@test/device/createTestDevice';
-import { performGesture } from '@test/support/canvasGestures';
+import { dragThrough } from '@test/support/editorSteps';
 import { getPixel, readPixels } from '@test/support/imageFixtures';
-import { openTool, pressControl, saveOutput } from '@test/support/renderApp';
+import { layOutPreview, openTool, pressControl, saveOutput } from '@test/support/renderApp';
 import { createPngBytes } from '@test/support/subjectFixtures';
 import { screen } from '@testing-library/react-native';
 
@@ -14,10 +14,10 @@ async function openPage(): Promise<TestDevice> {
   ]);
 }
 
-function dragOnPage(...positions: number[]): Promise<void> {
-  return performGesture(
+async function dragOnPage(...positions: number[]): Promise<void> {
+  await layOutPreview(VIEW_SIDE, VIEW_SIDE);
+  await dragThrough(
     'region-pan',
-    VIEW_SIDE,
     positions.map((position) => ({ x: position + 10, y: position + 10 })),
   );
 }
