@@ -24,7 +24,7 @@ export function CompressionFormatField({
     <FormatField
       formats={COMPRESSION_FORMATS}
       value={getCompressionFormat(useImageInput(), chosenFormat)}
-      onChange={(format) => onChange(format as CompressionFormat)}
+      onChange={onChange}
       hasAlpha={chosenFormat !== null && inputs.some((input) => input.hasAlpha)}
     />
   );

@@ -130,7 +130,7 @@ export function ResizeEditor(): ReactElement {
         </>
       )}
       <PresetBar toolId="resize" params={params} onApply={setDraft} />
-      <FormatField
+      <FormatField<EditFormat>
         value={chosenFormat ?? getEditFormat(selectedInput)}
         onChange={setChosenFormat}
         hasAlpha={chosenFormat !== null && inputs.some((input) => input.hasAlpha)}
