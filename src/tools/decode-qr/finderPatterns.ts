@@ -73,16 +73,16 @@ function findCrossingMatch(
     .find((match) => Math.abs(match.center) < match.width / 4);
 }
 
-/** Texture often matches along a row, but seldom along the column and a diagonal as well. */
+/** Texture often matches along a row, but seldom along the column and both diagonals as well. */
 function confirmPattern(pixels: PixelBuffer, rowMatch: RunMatch, rowY: number): FinderPattern | null {
   const columnMatch = findCrossingMatch(pixels, { x: rowMatch.center, y: rowY }, 0, rowMatch.width);
   if (!columnMatch || columnMatch.width < rowMatch.width / 2) return null;
   const center = { x: rowMatch.center, y: rowY + columnMatch.center };
-  const diagonalMatch =
-    findCrossingMatch(pixels, center, 1, rowMatch.width) ??
-    findCrossingMatch(pixels, center, -1, rowMatch.width);
-  if (!diagonalMatch) return null;
-  const sidePx = Math.min(rowMatch.width, columnMatch.width, diagonalMatch.width * Math.SQRT2);
+  const fallingMatch = findCrossingMatch(pixels, center, 1, rowMatch.width);
+  const risingMatch = findCrossingMatch(pixels, center, -1, rowMatch.width);
+  if (!fallingMatch || !risingMatch) return null;
+  const diagonalPx = Math.min(fallingMatch.width, risingMatch.width) * Math.SQRT2;
+  const sidePx = Math.min(rowMatch.width, columnMatch.width, diagonalPx);
   return { ...center, modulePx: sidePx / PATTERN_MODULE_COUNT, rowCount: 1 };
 }
 

@@ -17,7 +17,7 @@ import { contentColors } from '@/theme/tokens';
 /** Captions are laid out on a canvas with this short side, so that they wrap alike at every resolution. */
 const LAYOUT_SHORT_SIDE = 1000;
 const LAYOUT_MARGIN = 40;
-const MAX_CAPTION_HEIGHT_FRACTION = 0.34;
+const MAX_CAPTION_HEIGHT_FRACTION = 0.28;
 const LINE_HEIGHT = 1.18;
 const SHRINK_FACTOR = 0.92;
 const MIN_FONT_SIZE = 1;
@@ -74,7 +74,7 @@ function createOutlinePaint({ color, outlinePercent }: MemeOptions, fontSize: nu
   return paint;
 }
 
-/** Each caption wraps, and shrinks until it fits its third of the photo. */
+/** Each caption wraps, and shrinks until it leaves the middle of the photo free. */
 export function createMemeScene(
   image: SkImage,
   size: Size,

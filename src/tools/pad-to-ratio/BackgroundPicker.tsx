@@ -26,13 +26,13 @@ interface BackgroundPickerProps {
 
 export function BackgroundPicker({ value, color, onChange }: BackgroundPickerProps): ReactElement {
   const { t } = useTranslation('create');
-  const preview = usePreviewImage(getImageSource(useImageInput()), THUMBNAIL_SOURCE_SIDE_PX).value;
+  const input = useImageInput();
+  const preview = usePreviewImage(getImageSource(input), THUMBNAIL_SOURCE_SIDE_PX).value;
   const options = useMemo(
     () =>
       BACKGROUNDS.map((background) => {
         const scene =
-          preview &&
-          createPadScene(preview.image, preview.source, { ...THUMBNAIL_OPTIONS, background, color });
+          preview && createPadScene(preview.image, input, { ...THUMBNAIL_OPTIONS, background, color });
         return {
           value: background,
           label: t(`pad.${background}`),
@@ -40,7 +40,7 @@ export function BackgroundPicker({ value, color, onChange }: BackgroundPickerPro
           renderVisual: () => <SceneThumbnail scene={scene} {...THUMBNAIL_SIZE} />,
         };
       }),
-    [preview, color, t],
+    [preview, input, color, t],
   );
   return (
     <TileGroup

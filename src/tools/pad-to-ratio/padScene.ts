@@ -1,7 +1,8 @@
-import { FilterMode, MipmapMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
+import { ClipOp, FilterMode, MipmapMode, Skia, TileMode, type SkImage } from '@shopify/react-native-skia';
 
 import { AppError } from '@/domain/errors';
-import { getCoverRect, scaleSize, toRect, type Size } from '@/domain/geometry';
+import { getCoverRect, scaleSize, toRect, type Rect, type Size } from '@/domain/geometry';
+import type { ImageInput } from '@/domain/media';
 import { drawImageInRect, type DisposeLater, type Scene } from '@/services/drawing/scene';
 import { contentColors } from '@/theme/tokens';
 
@@ -68,18 +69,31 @@ function createBlurredImage(
   return disposeLater(surface.makeImageSnapshot());
 }
 
-export function createPadScene(image: SkImage, photoSize: Size, options: PadOptions): Scene {
-  const { size, photoRect } = getPadLayout(photoSize, options.ratio, options.marginPercent);
+/** Returns `rect` made 1% smaller on each side, so that a scaled preview shows no seam at its edge. */
+function insetRect({ x, y, width, height }: Rect): Rect {
+  return { x: x + width * 0.01, y: y + height * 0.01, width: width * 0.98, height: height * 0.98 };
+}
+
+export function createPadScene(
+  image: SkImage,
+  photo: Pick<ImageInput, 'width' | 'height' | 'hasAlpha'>,
+  options: PadOptions,
+): Scene {
+  const { size, photoRect } = getPadLayout(photo, options.ratio, options.marginPercent);
   return {
     size,
     draw(canvas, disposeLater) {
       if (options.background === 'color') canvas.drawColor(Skia.Color(options.color));
       if (options.background === 'blur') {
+        canvas.save();
+        // Enlarging is the slow step, so it skips the pixels that the photo hides.
+        if (!photo.hasAlpha) canvas.clipRect(insetRect(photoRect), ClipOp.Difference, false);
         drawImageInRect(
           canvas,
           createBlurredImage(image, size, options.blurPercent, disposeLater),
           toRect(size),
         );
+        canvas.restore();
       }
       drawImageInRect(canvas, image, photoRect);
     },
