@@ -11,7 +11,7 @@ import { colors } from '@/theme/tokens';
 
 interface FormatFieldProps<Format> {
   value: Format;
-  onChange(format: Format): void;
+  onChange(format: NoInfer<Format>): void;
   /** Required unless `Format` is `EditFormat`. */
   formats?: readonly Format[];
   /** The result has transparent areas, so choosing JPG is explained. */
