@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
@@ -22,11 +22,15 @@ import { useRecordDeletion } from './useRecordDeletion';
 
 const TAB_IDS = ['outputs', 'drafts', 'presets', 'palette'] as const;
 
+/** Below this window width the tabs use smaller text, so that the last one stays in view. */
+const NARROW_WINDOW_WIDTH = 360;
+
 type TabId = (typeof TAB_IDS)[number];
 
 function PillTabs({ activeTabId }: { activeTabId: TabId }): ReactElement {
   const { t } = useTranslation('library');
   const accent = useAccent();
+  const textVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'chip' : 'strong';
   return (
     <View role="tablist" className="px-4 pb-3">
       <ScrollRow>
@@ -42,10 +46,10 @@ function PillTabs({ activeTabId }: { activeTabId: TabId }): ReactElement {
               className="min-h-11 grow justify-center"
             >
               <View
-                className="min-h-[38px] items-center justify-center rounded-full px-2.5"
+                className="min-h-[38px] items-center justify-center rounded-full px-2"
                 style={{ backgroundColor: isActive ? accent : colors.surface }}
               >
-                <AppText variant="strong" color={isActive ? colors.inverse : colors.secondary}>
+                <AppText variant={textVariant} color={isActive ? colors.inverse : colors.secondary}>
                   {t(`tabs.${tabId}`)}
                 </AppText>
               </View>
