@@ -98,7 +98,7 @@ export function StitchEditor(): ReactElement {
           <ColorField label={t('stitch.gapColor')} value={gapColor} onChange={setGapColor} />
         )}
       </Card>
-      <FormatField
+      <FormatField<EditFormat>
         value={format}
         onChange={setChosenFormat}
         hasAlpha={inputs.some((input) => input.hasAlpha)}
