@@ -65,7 +65,7 @@ function createLevelsMatrix(gain: number, offset: number): number[] {
 
 /** How a cell's mean color becomes its ink and its background. Glyphs cover little of a cell, so colored ink is brightened. */
 const INK_MATRICES: Record<InkStyle, Record<'ink' | 'background', number[]>> = {
-  color: { ink: createLevelsMatrix(1.6, 0.1), background: createLevelsMatrix(0.38, 0) },
+  color: { ink: createLevelsMatrix(1.25, 0.1), background: createLevelsMatrix(0.42, 0) },
   light: { ink: createLevelsMatrix(0, 1), background: createLevelsMatrix(0, 0) },
   dark: { ink: createLevelsMatrix(0, 0), background: createLevelsMatrix(0, 1) },
 };

@@ -44,9 +44,9 @@ vec4 main(vec2 position) {
   vec4 strokes = strokeMap.eval(position);
   vec2 ink = saturate((strokes.rg - thresholds) * gains);
   vec4 photo = unpremul(image.eval(position));
-  // The photo's hue at full brightness. The offset keeps the color noise of shadows gray.
-  vec3 pigment = (photo.rgb + 0.12) / (max(photo.r, max(photo.g, photo.b)) + 0.12);
-  vec3 color = PAPER * mix(vec3(1.0), 0.97 * pigment, 1.5 * strokes.b + 0.35 * gains.y) * (1.0 - 0.75 * ink.y);
+  // The photo's color, lightened. The offset keeps the color noise of shadows gray.
+  vec3 pigment = (photo.rgb + 0.12) / (0.83 * max(photo.r, max(photo.g, photo.b)) + 0.27);
+  vec3 color = PAPER * mix(vec3(1.0), pigment, 1.5 * strokes.b + 0.35 * gains.y) * (1.0 - 0.75 * ink.y);
   return saturate(vec4(mix(color, 0.3 * pigment * pigment, 0.85 * ink.x), 1.0)) * photo.a;
 }`,
 };

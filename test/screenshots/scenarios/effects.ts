@@ -4,6 +4,11 @@ export const scenarios: ScreenshotScenarios = {
   async cards({ open, page, capture }) {
     await open('/');
     await page.getByTestId('tool-card-border').scrollIntoViewIfNeeded();
+    // The cards load lazily, and a capture does not wait for such images.
+    await page.waitForFunction(() => {
+      const images = [...document.querySelectorAll<HTMLImageElement>('[data-testid^="tool-card-"] img')];
+      return images.length > 0 && images.every((image) => image.naturalWidth > 0);
+    });
     await capture('effects-cards');
   },
   async pixelArt({ open, press, pickSamples, waitForOutput, capture }) {
