@@ -110,7 +110,7 @@ export function CollageWorkspace({ initialCollage, draftId }: CollageWorkspacePr
     style: (
       <>
         <MaskPanel history={history} selectedCell={selectedCell} />
-        <FormatField value={format} onChange={setFormat} hasAlpha={false} />
+        <FormatField<EditFormat> value={format} onChange={setFormat} hasAlpha={false} />
       </>
     ),
     frame: <FramePanel history={history} />,
