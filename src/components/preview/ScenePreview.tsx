@@ -9,17 +9,26 @@ import { resizeScene, type Scene } from '@/services/drawing/scene';
 import { CompareHandle } from './CompareHandle';
 import { ZoomCanvas } from './ZoomCanvas';
 
+const OUTLINE_INSET_DP = 12;
+
 interface ScenePreviewProps {
   /** Memoized. */
   scene: Scene;
   /** Memoized. Adds the before/after handle; it is stretched to the size of `scene`. */
   beforeScene?: Scene | null;
   onZoomIn?(): void;
+  /** The outline is part of the result, so it stays clear of the preview's own rounded corners. */
+  showsOutline?: boolean;
 }
 
-export function ScenePreview({ scene, beforeScene, onZoomIn }: ScenePreviewProps): ReactElement {
+export function ScenePreview({
+  scene,
+  beforeScene,
+  onZoomIn,
+  showsOutline,
+}: ScenePreviewProps): ReactElement {
   const { width, height } = scene.size;
-  const zoom = useZoom(scene.size);
+  const zoom = useZoom(scene.size, showsOutline ? OUTLINE_INSET_DP : 0);
   const { viewport, isZoomed } = zoom;
   const viewWidth = zoom.viewSize.width;
   const picture = useScenePicture(scene);
