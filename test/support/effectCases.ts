@@ -1,12 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Device } from '@/domain/device/Device';
-import type { Size } from '@/domain/geometry';
-import type { Scene } from '@/services/drawing/scene';
+import { limitSize, type Size } from '@/domain/geometry';
+import { createSkiaImage } from '@/services/decodeImage';
+import { readScenePixels } from '@/services/drawing/rasterizeScene';
+import { createImageScene, type Scene } from '@/services/drawing/scene';
 import { loadTypeface } from '@/services/drawing/text';
 import { contentColors } from '@/theme/tokens';
 import { createAdjustScene } from '@/tools/adjust/adjustScene';
 import { createAsciiArt } from '@/tools/ascii-art/asciiScene';
+import { getSampleSide } from '@/tools/ascii-art/asciiText';
 import { createBorderScene } from '@/tools/border/borderScene';
 import { createFilterScene } from '@/tools/filters/filterScene';
 import { createInvertScene } from '@/tools/invert/invertScene';
@@ -60,8 +63,10 @@ export const EFFECT_CASES = {
   },
   async asciiArt({ device, previewImage, size }) {
     const typeface = await loadTypeface(device.fontReader, 'mono');
+    const sample = createImageScene(previewImage, limitSize(size, getSampleSide(size)));
+    const sampleImage = createSkiaImage(await readScenePixels(device, sample));
     const createScene = (): Scene =>
-      createAsciiArt(previewImage, size, typeface, {
+      createAsciiArt(sampleImage, size, typeface, {
         columnCount: 200,
         characterSet: 'classic',
         inkStyle: 'color',

@@ -51,3 +51,11 @@ it('saves an instant photo with a deep bottom border in the chosen color', async
   expect([pixels.width, pixels.height]).toEqual([160 + 3 + 3, 120 + 3 + 12]);
   expect(getPixel(pixels, 80, 123)).toEqual(createGray(0));
 });
+
+it('saves the typed corner radius', async () => {
+  const device = await openTool('border', [await createPhotoFile()]);
+  await saveOutput(device);
+  await pressControl('panel-size');
+  await typeText('radius-input', '20');
+  expect(getPixel(await readPixels((await saveOutput(device)).bytes), 7, 7)).toEqual(WHITE);
+});

@@ -47,7 +47,7 @@ export function BorderEditor(): ReactElement {
   }));
 
   return (
-    <SceneTool createScene={createScene} nameSuffix="border">
+    <SceneTool createScene={createScene} nameSuffix="border" showsOutline>
       <SegmentedControl
         label={t('border.panelsLabel')}
         options={PANELS.map((value) => ({

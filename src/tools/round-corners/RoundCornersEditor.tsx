@@ -17,7 +17,7 @@ export function RoundCornersEditor(): ReactElement {
   );
 
   return (
-    <SceneTool createScene={createScene} nameSuffix="rounded" addsAlpha>
+    <SceneTool createScene={createScene} nameSuffix="rounded" addsAlpha showsOutline>
       <Card>
         <SliderField
           label={t('cornerRadius')}
