@@ -1,5 +1,6 @@
 import { createTestDevice } from '@test/device/createTestDevice';
-import { openTool, saveOutput } from '@test/support/renderApp';
+import { buildSmallMp4, createVideoTrack } from '@test/support/mp4Builder';
+import { openTool, pressControl, saveOutput } from '@test/support/renderApp';
 import { createVideoBytes } from '@test/support/videoFixtures';
 import { screen } from '@testing-library/react-native';
 
@@ -23,4 +24,14 @@ it('does not call the original free of a location when the picker may have hidde
   device.picker.redactsLocation = true;
   await openTool('remove-video-metadata', [{ name: 'clip.mp4', bytes: createVideoBytes() }], device);
   expect(await screen.findByTestId('location-redacted')).toBeOnTheScreen();
+});
+
+it('transcodes a video with a GPS telemetry track', async () => {
+  const telemetryTrack = { handlerType: 'meta', format: 'gpmd', byteCount: 500, fillByte: 0xe3 };
+  const bytes = buildSmallMp4({ tracks: [createVideoTrack(60_000), telemetryTrack] });
+  const device = await openTool('remove-video-metadata', [{ name: 'ride.mp4', bytes }]);
+  const transcode = jest.spyOn(device.videoCodec, 'transcode');
+  await pressControl('start-job');
+  expect(Buffer.from((await saveOutput(device)).bytes).includes('gpmd')).toBe(false);
+  expect(transcode).toHaveBeenCalledTimes(1);
 });

@@ -10,10 +10,9 @@ import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { useJob } from '@/hooks/useJob';
 import { useVideoInput } from '@/hooks/useToolInputs';
 import { useDevice } from '@/providers/ServicesProvider';
-import { copyVideo } from '@/services/video/copyVideo';
-import { createVideoTask } from '@/services/video/createVideoTask';
 import { withFile } from '@/services/withFile';
 
+import { createRemovalTask } from './createRemovalTask';
 import { createVideoReport } from './createVideoReport';
 
 function Findings({ metadata, isRemoved }: { metadata: VideoMetadata; isRemoved: boolean }): ReactElement {
@@ -40,7 +39,12 @@ function Findings({ metadata, isRemoved }: { metadata: VideoMetadata; isRemoved:
       )}
       {!hasLocation && mayBeRedacted && <Note testID="location-redacted" message={t('location.redacted')} />}
       {!hasLocation && !mayBeRedacted && hasTags && <Note message={t('location.absent')} />}
-      {hasTags && <Note tone="private" message={t('location.unchanged')} />}
+      {hasTags && (
+        <Note
+          tone="private"
+          message={t(metadata.hasLocationTrack ? 'location.reencoded' : 'location.unchanged')}
+        />
+      )}
     </>
   );
 }
@@ -52,14 +56,11 @@ export function RemoveVideoMetadataEditor(): ReactElement {
   const metadata = useAsyncResult(
     useCallback(() => withFile(files, input.uri, 'read', readVideoMetadata), [files, input]),
   );
-  // Every job strips the metadata of its output, so a copy suffices.
+  const hasLocationTrack = metadata.value?.hasLocationTrack ?? false;
   const job = useJob(
     useMemo(
-      () =>
-        createVideoTask(input, { nameSuffix: 'clean', usesEncoder: false }, (context, createOutputUri) =>
-          copyVideo(context, input, { keepsAudio: true }, createOutputUri),
-        ),
-      [input],
+      () => (metadata.isLoading ? null : createRemovalTask(input, hasLocationTrack)),
+      [input, metadata.isLoading, hasLocationTrack],
     ),
   );
 
