@@ -9,6 +9,8 @@ import { createLayout, type LayoutId } from './layouts';
 export const MASK_IDS = ['square', 'rounded', 'circle', 'heart'] as const;
 export const MAX_FRAME_WIDTH = 50;
 const DEFAULT_FRAME_WIDTH = 15;
+/** The corner radius of the rounded mask, as a fraction of the shortest side of any cell. */
+const CORNER_RADIUS_RATIO = 0.14;
 const MIN_CANVAS_SIDE_PX = 1080;
 const MAX_CANVAS_SIDE_PX = 3072;
 
@@ -98,6 +100,8 @@ export interface PlacedCell extends CollageCell {
   slot: Rect;
   /** What the photo must cover, in whole pixels. */
   frame: Rect;
+  /** The same in every cell. Only the rounded mask uses it. */
+  cornerRadius: number;
 }
 
 /** Rounds the edges rather than the sides, so that neighboring cells leave no seam. */
@@ -117,7 +121,10 @@ export function placeCells(collage: Collage, size: Size): PlacedCell[] {
   const { layoutId, cells, aspectRatio, frameWidth } = collage;
   const gap = (frameWidth / 1000) * Math.min(size.width, size.height);
   const [innerWidth, innerHeight] = [size.width - gap, size.height - gap];
-  return createLayout(layoutId, cells.length, aspectRatio).flatMap((unitRect, index) => {
+  const unitRects = createLayout(layoutId, cells.length, aspectRatio);
+  const sides = unitRects.flatMap(({ width, height }) => [width * innerWidth, height * innerHeight]);
+  const cornerRadius = Math.min(...sides) * CORNER_RADIUS_RATIO;
+  return unitRects.flatMap((unitRect, index) => {
     const cell = cells[index];
     if (!cell) return [];
     const slot = {
@@ -129,6 +136,6 @@ export function placeCells(collage: Collage, size: Size): PlacedCell[] {
     const bounds = insetRect(slot, gap / 2);
     const keepsProportions = cell.maskId === 'circle' || cell.maskId === 'heart';
     const frame = keepsProportions ? insetRect(getContainRect({ width: 1, height: 1 }, bounds), 0) : bounds;
-    return [{ ...cell, slot, frame }];
+    return [{ ...cell, slot, frame, cornerRadius }];
   });
 }

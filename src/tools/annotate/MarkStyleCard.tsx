@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ColorField } from '@/components/ui/ColorField';
 import { Touchable } from '@/components/ui/Touchable';
@@ -46,15 +45,8 @@ export function MarkStyleCard({ value, onChange }: MarkStyleCardProps): ReactEle
 
   return (
     <Card>
-      <View
-        role="radiogroup"
-        aria-label={t('draw.width')}
-        className="-mr-2 flex-row flex-wrap items-center py-1"
-      >
-        <AppText className="grow" aria-hidden>
-          {t('draw.width')}
-        </AppText>
-        <View className="flex-row">{MARK_WIDTHS.map(renderWidth)}</View>
+      <View role="radiogroup" aria-label={t('draw.width')} className="flex-row justify-between py-1">
+        {MARK_WIDTHS.map(renderWidth)}
       </View>
       <ColorField
         hidesLabel

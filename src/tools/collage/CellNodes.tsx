@@ -36,10 +36,10 @@ interface CellNodeProps {
   isSelected: boolean;
 }
 
-function useMaskPath({ maskId, frame: { x, y, width, height } }: PlacedCell): SkPath {
+function useMaskPath({ maskId, cornerRadius, frame: { x, y, width, height } }: PlacedCell): SkPath {
   const path = useMemo(
-    () => createMaskPath({ maskId, frame: { x, y, width, height } }),
-    [maskId, x, y, width, height],
+    () => createMaskPath({ maskId, cornerRadius, frame: { x, y, width, height } }),
+    [maskId, cornerRadius, x, y, width, height],
   );
   useDisposal(path);
   return path;

@@ -12,9 +12,6 @@ import { drawImageInRect, type Scene } from '@/services/drawing/scene';
 import { loadDrawingFonts } from '@/services/drawing/text';
 import { createTextScene } from '@/services/drawing/textLayers';
 
-/** The corner radius of the rounded mask, as a fraction of the cell's short side. */
-const CORNER_RADIUS_RATIO = 0.12;
-
 /** A decoded photo with more than this multiple of its cell's area is cropped at once, which bounds memory. */
 const MAX_DECODED_AREA_RATIO = 2;
 
@@ -41,17 +38,20 @@ interface CellImage {
 }
 
 /** The caller disposes of the path. */
-export function createMaskPath({ maskId, frame }: Pick<PlacedCell, 'maskId' | 'frame'>): SkPath {
+export function createMaskPath({
+  maskId,
+  frame,
+  cornerRadius,
+}: Pick<PlacedCell, 'maskId' | 'frame' | 'cornerRadius'>): SkPath {
   const builder = Skia.PathBuilder.Make();
   const toX = (fraction: number): number => frame.x + fraction * frame.width;
   const toY = (fraction: number): number => frame.y + fraction * frame.height;
-  const radius = Math.min(frame.width, frame.height) * CORNER_RADIUS_RATIO;
   switch (maskId) {
     case 'square':
       builder.addRect(frame);
       break;
     case 'rounded':
-      builder.addRRect({ rect: frame, rx: radius, ry: radius });
+      builder.addRRect({ rect: frame, rx: cornerRadius, ry: cornerRadius });
       break;
     case 'circle':
       builder.addOval(frame);
