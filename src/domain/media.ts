@@ -45,6 +45,7 @@ export interface ImageInput extends ImportedFile, ImageHeader {
   hasAlpha: boolean;
   /** The quality, 1 to 100, at which a JPG was encoded. */
   jpegQuality?: number;
+  isLosslessWebp?: boolean;
 }
 
 export interface VideoInput extends ImportedFile, VideoInfo {

@@ -14,9 +14,15 @@ export function getEditFormat(input: ImageInput): EditFormat {
 /** Below this quality, a second encoding adds visible artifacts. */
 const MIN_EDIT_QUALITY = 60;
 
-/** Limits `defaultQuality` to that of a JPG input: a higher one enlarges the file and restores no detail. */
-export function getEditQuality({ jpegQuality = 100 }: ImageInput, defaultQuality: number): number {
-  return Math.min(defaultQuality, Math.max(MIN_EDIT_QUALITY, jpegQuality));
+const LOSSLESS_WEBP_QUALITY = 100;
+
+/**
+ * A lossless WebP stays lossless. `defaultQuality` is limited to that of a JPG input, because a higher
+ * one enlarges the file and restores no detail.
+ */
+export function getEditQuality(input: ImageInput, format: EditFormat, defaultQuality: number): number {
+  if (input.isLosslessWebp && format === 'webp') return LOSSLESS_WEBP_QUALITY;
+  return Math.min(defaultQuality, Math.max(MIN_EDIT_QUALITY, input.jpegQuality ?? defaultQuality));
 }
 
 /** For a result with transparent areas of its own, such as rounded corners. */

@@ -33,6 +33,8 @@ export interface Output<Details = unknown> {
   byteCount: number;
   size: Size | null;
   durationMs: number | null;
+  /** The file is an animation or has several pages. */
+  isMultiFrame: boolean;
   /** Null for a video, and for a document without a preview. */
   preview: ImageSource | null;
   details?: Details;

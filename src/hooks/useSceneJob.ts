@@ -59,7 +59,7 @@ export function useSceneJob(
         const scene = await createScene(await context.imageCache.getSkiaImage(input), input, context);
         const file = await renderScene(context, scene, {
           format: getFormat(input),
-          quality: getEditQuality(input, quality),
+          quality: getEditQuality(input, getFormat(input), quality),
         });
         return { ...file, baseName: createOutputBaseName(input.name, nameSuffix) };
       }),

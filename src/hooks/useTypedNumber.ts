@@ -28,6 +28,8 @@ export function useTypedNumber(
   const [draft, setDraft] = useState<{ text: string; shownFor: (number | null)[] } | null>(null);
   const isDraftShown = draft !== null && draft.shownFor.includes(value);
   if (draft && !isDraftShown) setDraft(null);
+  // Once the field has dropped its earlier value, a return to that value is a reset.
+  else if (draft && value === null && draft.shownFor.length > 1) setDraft({ ...draft, shownFor: [null] });
   const parsed = isDraftShown ? parseTypedNumber(draft.text, rule) : null;
 
   function handleTextChange(text: string): void {

@@ -2,6 +2,7 @@ import type { FileStore } from '@/domain/device/storage';
 import { AppError } from '@/domain/errors';
 import { isImageFormat, isVideoFormat } from '@/domain/fileFormats';
 import { BYTES_PER_MB } from '@/domain/limits';
+import type { ImageHeader } from '@/domain/media';
 import type { Output, OutputFile } from '@/domain/outputs';
 import { copyExif } from '@/formats/copyExif';
 import { stripMetadata } from '@/formats/stripMetadata';
@@ -14,9 +15,9 @@ import { withFile } from './withFile';
 /** With less free space than this, an incomplete output is attributed to the disk. */
 const LOW_SPACE_BYTE_COUNT = 10 * BYTES_PER_MB;
 
-type Measurements = Pick<Output, 'byteCount' | 'size' | 'durationMs' | 'preview'>;
+type Measurements = Pick<Output, 'byteCount' | 'size' | 'durationMs' | 'isMultiFrame' | 'preview'>;
 
-async function finalizeImage(files: FileStore, file: OutputFile): Promise<void> {
+async function finalizeImage(files: FileStore, file: OutputFile): Promise<ImageHeader> {
   const encodedBytes = await files.readBytes(file.uri);
   let bytes = stripMetadata(encodedBytes);
   if (file.exifSourceUri) bytes = copyExif(await files.readBytes(file.exifSourceUri), bytes);
@@ -25,18 +26,18 @@ async function finalizeImage(files: FileStore, file: OutputFile): Promise<void> 
     await files.writeBytes(file.uri, bytes);
     bytes = await files.readBytes(file.uri);
   }
-  verifyImage(bytes, file);
+  return verifyImage(bytes, file);
 }
 
 async function finalizeFile(files: FileStore, file: OutputFile): Promise<Omit<Measurements, 'byteCount'>> {
   const { uri, format, size } = file;
   if (isVideoFormat(format)) {
     await withFile(files, uri, 'update', stripVideoMetadata);
-    return { ...(await verifyVideo(files, file)), preview: null };
+    return { ...(await verifyVideo(files, file)), isMultiFrame: false, preview: null };
   }
-  if (isImageFormat(format)) await finalizeImage(files, file);
+  const isMultiFrame = isImageFormat(format) && (await finalizeImage(files, file)).frameCount > 1;
   if (format === 'pdf') await verifyPdf(files, uri);
-  return { size, durationMs: null, preview: file.preview ?? (size && { uri, ...size }) };
+  return { size, durationMs: null, isMultiFrame, preview: file.preview ?? (size && { uri, ...size }) };
 }
 
 /** Ends every job: applies the metadata rule to `file` in place, reads it back, and measures it. */

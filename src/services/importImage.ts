@@ -3,6 +3,7 @@ import { limitSize } from '@/domain/geometry';
 import { assertInputSize } from '@/domain/limits';
 import type { ImageHeader, ImageInput, PixelBuffer } from '@/domain/media';
 import { joinUri } from '@/domain/uris';
+import { hasLosslessBitstream } from '@/formats/image/webp';
 import { readImageHeader } from '@/formats/readImageHeader';
 import { readJpegQuality } from '@/formats/readJpegQuality';
 import { stripMetadata } from '@/formats/stripMetadata';
@@ -90,5 +91,6 @@ export async function importImage(
   // Screenshots often have an alpha channel in which every pixel is opaque.
   const hasAlpha = header.hasAlphaChannel && hasTransparentPixel(reducedPixels);
   const jpegQuality = header.format === 'jpeg' ? readJpegQuality(bytes) : undefined;
-  return { ...header, kind: 'image', decodableUri, thumbnailUri, hasAlpha, jpegQuality };
+  const isLosslessWebp = header.format === 'webp' && hasLosslessBitstream(bytes);
+  return { ...header, kind: 'image', decodableUri, thumbnailUri, hasAlpha, jpegQuality, isLosslessWebp };
 }

@@ -1,6 +1,7 @@
 import type { FileStore } from '@/domain/device/storage';
 import { AppError } from '@/domain/errors';
 import type { Size } from '@/domain/geometry';
+import type { ImageHeader } from '@/domain/media';
 import type { OutputFile } from '@/domain/outputs';
 import { readImageHeader } from '@/formats/readImageHeader';
 import { readVideoStructure } from '@/formats/video/readVideoStructure';
@@ -27,10 +28,11 @@ function assertSize(actual: Size, expected: Size | null, tolerancePx: number): v
   );
 }
 
-export function verifyImage(bytes: Uint8Array, file: OutputFile): void {
+export function verifyImage(bytes: Uint8Array, file: OutputFile): ImageHeader {
   const header = readImageHeader(bytes);
   assertOutput(header.format === file.format, `format is ${header.format}, expected ${file.format}`);
   assertSize(header, file.size, 0);
+  return header;
 }
 
 /** Returns the measured size and duration. */

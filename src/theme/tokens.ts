@@ -84,6 +84,9 @@ export const durationsMs = { press: 100, fade: 150, push: 200, sheet: 250 } as c
 
 export const PRESSED_SCALE = 0.97;
 
+/** Below this width, dense rows use smaller text or stack. */
+export const NARROW_WINDOW_WIDTH = 360;
+
 /** Screens wider than this (tablets) center their content. */
 export const MAX_CONTENT_WIDTH = 720;
 

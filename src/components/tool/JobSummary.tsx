@@ -13,16 +13,22 @@ import { colors } from '@/theme/tokens';
 import { BatchStrip } from './BatchStrip';
 import { OutputSummary } from './OutputSummary';
 
-interface JobSummaryProps {
-  job: Job;
+export interface SummaryOptions {
+  /** Appended to the summary's second line. */
   detail?: string;
+  /** A SummaryButton beside the summary. */
   action?: ReactNode;
-  resultSummary?: ReactNode;
+  /** Replaces the size comparison once the job is done. */
+  result?: ReactNode;
+}
+
+interface JobSummaryProps extends SummaryOptions {
+  job: Job;
   onCancel(): void;
 }
 
 /** What stands between the preview and the controls: the batch, and the result, the progress or the error. */
-export function JobSummary({ job, detail, action, resultSummary, onCancel }: JobSummaryProps): ReactElement {
+export function JobSummary({ job, detail, action, result, onCancel }: JobSummaryProps): ReactElement {
   const { t } = useTranslation(['common', 'video']);
   const { formatError } = useFormatters();
   const { jobState, selectedIndex } = useToolSession();
@@ -32,7 +38,7 @@ export function JobSummary({ job, detail, action, resultSummary, onCancel }: Job
   const selectedItemError = isBatch && status === 'done' ? job.items[selectedIndex]?.error : null;
 
   function renderState(): ReactNode {
-    if (status === 'done' && resultSummary) return resultSummary;
+    if (status === 'done' && result) return result;
     if (error) {
       return (
         <Notice

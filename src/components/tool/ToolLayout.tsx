@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
 import { isImageFormat, isVideoFormat } from '@/domain/fileFormats';
 import { useExport } from '@/hooks/useExport';
 import type { Job } from '@/hooks/useJob';
 import { useDevice } from '@/providers/ServicesProvider';
 
 import { ExportBar } from './ExportBar';
-import { JobSummary } from './JobSummary';
+import { FirstFrameNotice } from './FirstFrameNotice';
+import { JobSummary, type SummaryOptions } from './JobSummary';
 import { ProgressOverlay } from './ProgressOverlay';
 import { ToolHeader } from './ToolHeader';
 import { ToolPanes } from './ToolPanes';
@@ -24,12 +24,7 @@ interface ToolLayoutProps {
   isPreviewCompact?: boolean;
   /** The tool's controls. */
   children?: ReactNode;
-  /** Appended to the summary's second line. */
-  summaryDetail?: string;
-  /** A SummaryButton beside the summary. */
-  summaryAction?: ReactNode;
-  /** Replaces the size comparison once the job is done. */
-  resultSummary?: ReactNode;
+  summary?: SummaryOptions;
   /** The start button of a manual task. Giving it also shows the button, disabled, while the task is null. */
   startLabel?: string;
   /** Buttons beside the menu, such as undo and redo. */
@@ -42,9 +37,7 @@ export function ToolLayout({
   preview,
   isPreviewCompact,
   children,
-  summaryDetail,
-  summaryAction,
-  resultSummary,
+  summary,
   startLabel,
   headerActions,
 }: ToolLayoutProps): ReactElement {
@@ -56,9 +49,6 @@ export function ToolLayout({
   const inputs = task?.steps.flatMap((step) => step.inputs);
   const isManual = task ? task.start === 'manual' : startLabel !== undefined;
   const isLocked = isManual && status === 'processing';
-  const multiFrameNames = (task?.usesAllFrames ? [] : (inputs ?? []))
-    .filter((input) => input.kind === 'image' && input.frameCount > 1)
-    .map((input) => input.name);
   const latestOutputs = (status === 'done' ? job.items : job.previousItems).flatMap((item) => item.outputs);
   const offersPhotos = latestOutputs.every(({ format }) => isImageFormat(format) || isVideoFormat(format));
   if (isConfirmingCancel && status !== 'processing') setIsConfirmingCancel(false);
@@ -109,24 +99,10 @@ export function ToolLayout({
             {isLocked && <ProgressOverlay progress={job.progress} />}
           </>
         }
-        summary={
-          <JobSummary
-            job={job}
-            detail={summaryDetail}
-            action={summaryAction}
-            resultSummary={resultSummary}
-            onCancel={() => setIsConfirmingCancel(true)}
-          />
-        }
+        summary={<JobSummary job={job} {...summary} onCancel={() => setIsConfirmingCancel(true)} />}
         footer={renderFooter()}
       >
-        {multiFrameNames.length > 0 && (
-          <Notice
-            tone="warning"
-            testID="first-frame-notice"
-            message={t('input.firstFrame', { names: multiFrameNames.join(', ') })}
-          />
-        )}
+        <FirstFrameNotice job={job} />
         <View
           className="gap-2.5"
           aria-hidden={isLocked}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import type { UndoHistory } from '@/hooks/useUndoHistory';
@@ -11,7 +12,7 @@ export function UndoButtons({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <View className="flex-row rounded-full bg-surface">
       <IconButton
         icon="arrow-undo"
         label={t('actions.undo')}
@@ -26,6 +27,6 @@ export function UndoButtons({
         disabled={!history.canRedo}
         onPress={history.redo}
       />
-    </>
+    </View>
   );
 }

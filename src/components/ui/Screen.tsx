@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardVisibility } from '@/hooks/useKeyboardVisibility';
 import { navigateBack } from '@/hooks/useToolNavigation';
-import { colors } from '@/theme/tokens';
+import { colors, NARROW_WINDOW_WIDTH } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -60,11 +60,17 @@ export function StackHeader({
   children,
 }: HeaderProps & { subtitle?: string }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
       <IconButton icon="chevron-back" label={t('actions.back')} testID="go-back" onPress={navigateBack} />
       <View className="flex-1 pl-1">
-        <AppText role="heading" variant="section" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'strong' : 'section'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
         {subtitle && (

@@ -48,6 +48,10 @@ export function readWebpChunks(bytes: Uint8Array): RiffChunk[] {
   return chunks;
 }
 
+export function hasLosslessBitstream(bytes: Uint8Array): boolean {
+  return readWebpChunks(bytes).some(({ type }) => type === 'VP8L');
+}
+
 function encodeChunk({ type, payload }: RiffChunk): Uint8Array[] {
   return [
     encodeAscii(type),

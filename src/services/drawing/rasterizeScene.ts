@@ -23,9 +23,6 @@ interface SkiaEncoding {
 
 const SKIA_FORMATS = { jpeg: ImageFormat.JPEG, png: ImageFormat.PNG, webp: ImageFormat.WEBP };
 
-/** Skia switches WebP to lossless at quality 100, which multiplies the size of a photo. */
-const MAX_LOSSY_WEBP_QUALITY = 99;
-
 /** Returns the encoded file, or RGBA pixels when `encoding` is null. A CPU surface has no texture size limit. */
 function rasterizePicture(picture: SkPicture, size: Size, encoding: SkiaEncoding | null): Uint8Array | null {
   'worklet';
@@ -93,7 +90,7 @@ export function readScenePixelsSync(scene: Scene): PixelBuffer {
   return { width, height, data };
 }
 
-/** Renders and encodes off the JavaScript thread. `quality` is 1 to 100. A JPEG is composited on white. */
+/** Renders and encodes off the JavaScript thread. `quality` is 1 to 100; at 100 a WebP is lossless. A JPEG is composited on white. */
 export function encodeScene(
   device: Device,
   scene: Scene,
@@ -102,6 +99,6 @@ export function encodeScene(
 ): Promise<Uint8Array> {
   return rasterizeScene(device, format === 'jpeg' ? flattenScene(scene) : scene, {
     format: SKIA_FORMATS[format],
-    quality: format === 'webp' ? Math.min(quality, MAX_LOSSY_WEBP_QUALITY) : quality,
+    quality,
   });
 }

@@ -64,7 +64,11 @@ export function AsciiArtEditor(): ReactElement {
   );
   const job = useJob(
     useMemo(
-      () => art && createBatchTask([input], (context) => exportAsciiArt(context, input, art, format)),
+      () =>
+        art && {
+          ...createBatchTask([input], (context) => exportAsciiArt(context, input, art, format)),
+          hidesSizeChange: true,
+        },
       [art, input, format],
     ),
   );
@@ -73,9 +77,11 @@ export function AsciiArtEditor(): ReactElement {
     <ToolLayout
       job={job}
       preview={art ? <ScenePreview scene={art.scene} /> : <PreviewPlaceholder hasFailed={error !== null} />}
-      summaryDetail={t('asciiArt.gridSize', {
-        size: formatDimensions(getGridSize(input, options.columnCount)),
-      })}
+      summary={{
+        detail: t('asciiArt.gridSize', {
+          size: formatDimensions(getGridSize(input, options.columnCount)),
+        }),
+      }}
     >
       {error && <Notice tone="error" testID="error-message" {...formatError(error)} />}
       <TileGroup

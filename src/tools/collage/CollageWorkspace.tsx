@@ -170,7 +170,7 @@ export function CollageWorkspace({ initialCollage, draftId }: CollageWorkspacePr
       job={job}
       preview={preview}
       headerActions={<UndoButtons history={history} />}
-      summaryAction={draftButton}
+      summary={{ action: draftButton }}
     >
       {missingCount > 0 && (
         <Notice

@@ -54,6 +54,7 @@ function FrameExtractor(): ReactElement {
       return {
         start: selectedIndices.length > MAX_BATCH_COUNT ? 'manual' : 'auto',
         usesAllFrames: true,
+        hidesSizeChange: true,
         steps: [
           {
             inputs: [input],

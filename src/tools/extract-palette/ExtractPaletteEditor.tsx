@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ScenePreview } from '@/components/preview/ScenePreview';
 import { AnalysisEmpty, AnalysisPending } from '@/components/tool/AnalysisStatus';
-import { OutputSummary } from '@/components/tool/OutputSummary';
 import { ToolLayout } from '@/components/tool/ToolLayout';
 import { Card } from '@/components/ui/Card';
 import { Chip, ScrollRow } from '@/components/ui/ChipGroup';
@@ -57,11 +56,13 @@ function PaletteEditor({ photo, sample, fonts }: PaletteEditorProps): ReactEleme
   const scene = useMemo(() => createSwatchCardScene(photo, palette, fonts), [photo, palette, fonts]);
   const job = useJob(
     useMemo(
-      () =>
-        createBatchTask([input], async (context) => ({
+      () => ({
+        ...createBatchTask([input], async (context) => ({
           ...(await renderScene(context, scene, CARD_ENCODING)),
           baseName: createOutputBaseName(input.name, 'palette'),
         })),
+        hidesSizeChange: true,
+      }),
       [input, scene],
     ),
   );
@@ -77,15 +78,8 @@ function PaletteEditor({ photo, sample, fonts }: PaletteEditorProps): ReactEleme
     );
   }
   const summaryDetail = t('palette.colorCount', { count: palette.length });
-  // The card is a new picture, so its size is not compared with the photo's.
-  const cardItems = job.items.map((item) => ({ ...item, inputs: [] }));
   return (
-    <ToolLayout
-      job={job}
-      preview={<ScenePreview scene={scene} />}
-      summaryDetail={summaryDetail}
-      resultSummary={<OutputSummary items={cardItems} inputs={[]} isStale={false} detail={summaryDetail} />}
-    >
+    <ToolLayout job={job} preview={<ScenePreview scene={scene} />} summary={{ detail: summaryDetail }}>
       <SwatchGrid palette={palette} />
       <ScrollRow>
         <Chip

@@ -19,10 +19,12 @@ export function ExtractVideoFrameEditor(): ReactElement {
   const [format, setFormat] = useState<EditFormat>('jpeg');
   const job = useJob(
     useMemo(
-      () =>
-        createBatchTask([input], (context) =>
+      () => ({
+        ...createBatchTask([input], (context) =>
           extractVideoFrame(context, input, frameIndex, { format, quality }),
         ),
+        hidesSizeChange: true,
+      }),
       [input, frameIndex, format, quality],
     ),
   );

@@ -69,7 +69,7 @@ export function GifMakerLayout({
       job={job}
       preview={showsDraft ? draftPreview : <FittedImage uri={output?.uri ?? posterUri} />}
       startLabel={t('maker.start')}
-      summaryDetail={frameCountText}
+      summary={{ detail: frameCountText }}
     >
       {!output && renderEstimate()}
       {children}

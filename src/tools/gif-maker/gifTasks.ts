@@ -75,7 +75,7 @@ export function createClipGifTask(
       }),
     );
   // The system takes the video decoder away in the background, too.
-  return { start: 'manual', needsForeground: true, steps: [{ inputs: [input], run }] };
+  return { start: 'manual', hidesSizeChange: true, needsForeground: true, steps: [{ inputs: [input], run }] };
 }
 
 function readPhotoFrame(
@@ -102,5 +102,5 @@ export function createPhotoGifTask(photos: PhotoList, options: PhotoGifOptions):
       isLooping: options.isLooping,
       readFrame: (frameIndex) => readPhotoFrame(context, getItem(photos, frameIndex), options),
     });
-  return { start: 'manual', steps: [{ inputs: photos, run }] };
+  return { start: 'manual', hidesSizeChange: true, steps: [{ inputs: photos, run }] };
 }

@@ -57,7 +57,9 @@ export function ImagesToPdfEditor(): ReactElement {
       preview={
         <PagePreview image={selectedImage} paper={options.paper} margin={options.margin} label={pageLabel} />
       }
-      summaryDetail={`${t('pdf.pageCount', { count: images.length })} · ${t(`pdf.papers.${options.paper}`)}`}
+      summary={{
+        detail: `${t('pdf.pageCount', { count: images.length })} · ${t(`pdf.papers.${options.paper}`)}`,
+      }}
       startLabel={t('pdf.start')}
     >
       <SegmentedControl

@@ -65,7 +65,7 @@ export function PrintSizeEditor(): ReactElement {
   return (
     <ToolLayout
       job={job}
-      summaryDetail={dpi ? `${dpi} DPI` : undefined}
+      summary={{ detail: dpi ? `${dpi} DPI` : undefined }}
       preview={
         <CropFrame
           source={getImageSource(input)}

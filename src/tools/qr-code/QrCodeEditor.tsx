@@ -77,7 +77,7 @@ export function QrCodeEditor(): ReactElement {
   }
 
   return (
-    <ToolLayout job={job} preview={renderPreview()} summaryDetail={getSummaryDetail()}>
+    <ToolLayout job={job} preview={renderPreview()} summary={{ detail: getSummaryDetail() }}>
       <SegmentedControl
         label={t('qr.content')}
         options={QR_KINDS.map((value) => ({

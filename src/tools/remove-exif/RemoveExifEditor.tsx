@@ -29,7 +29,7 @@ export function RemoveExifEditor(): ReactElement {
       job={job}
       preview={<ImagePreview key={input.id} source={getImageSource(input)} />}
       isPreviewCompact
-      resultSummary={<RemovalSummary items={job.items} />}
+      summary={{ result: <RemovalSummary items={job.items} /> }}
       startLabel={t('remove.start', { count: inputs.length })}
     >
       {isLoading && <Note message={t('reading')} />}

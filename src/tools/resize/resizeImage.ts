@@ -2,7 +2,7 @@ import { toAppError, type AppError } from '@/domain/errors';
 import { createOutputBaseName } from '@/domain/fileNames';
 import { assertOutputSize } from '@/domain/limits';
 import type { ImageInput } from '@/domain/media';
-import { getEditFormat, type EditFormat } from '@/domain/outputFormats';
+import { getEditFormat, getEditQuality, type EditFormat } from '@/domain/outputFormats';
 import type { OutputFile } from '@/domain/outputs';
 import { encodeImage } from '@/services/encodeImage';
 import type { JobContext } from '@/services/jobTask';
@@ -33,11 +33,12 @@ export async function resizeImage(
   input: ImageInput,
   { params, chosenFormat, quality }: ResizeOptions & { quality: number },
 ): Promise<OutputFile> {
+  const format = chosenFormat ?? getEditFormat(input);
   const size = getResizedSize(input, params);
   const file = await encodeImage(
     context,
     input,
-    { format: chosenFormat ?? getEditFormat(input), quality },
+    { format, quality: getEditQuality(input, format, quality) },
     size,
   );
   return { ...file, baseName: createOutputBaseName(input.name, `${size.width}x${size.height}`) };

@@ -38,8 +38,8 @@ export function SplitGridEditor(): ReactElement {
   const { formatDimensions } = useFormatters();
   const input = useImageInput();
   const fonts = useDrawingFonts();
-  const quality = getEditQuality(input, useSetting('defaultJpgQuality'));
   const [format, setFormat] = useState(getEditFormat(input));
+  const quality = getEditQuality(input, format, useSetting('defaultJpgQuality'));
   const [mode, setMode] = useState<Mode>('grid');
   const [optionsByMode, setOptionsByMode] = useState(DEFAULT_OPTIONS);
   const options = optionsByMode[mode];
@@ -69,7 +69,7 @@ export function SplitGridEditor(): ReactElement {
     <ToolLayout
       job={job}
       preview={<LivePreview createScene={createScene} />}
-      summaryDetail={firstTile && secondTile && formatDimensions(firstTile)}
+      summary={{ detail: firstTile && secondTile && formatDimensions(firstTile) }}
     >
       <SegmentedControl<Mode>
         label={t('options')}

@@ -46,7 +46,7 @@ export function StitchEditor(): ReactElement {
   const [chosenFormat, setChosenFormat] = useState<EditFormat | null>(null);
 
   const format = chosenFormat ?? getStitchFormat(inputs);
-  const quality = Math.max(...inputs.map((input) => getEditQuality(input, defaultQuality)));
+  const quality = Math.max(...inputs.map((input) => getEditQuality(input, format, defaultQuality)));
   const options = useMemo(
     () => ({ inputs, layout: getStitchLayout(inputs, direction, spacingPercent), gapColor }),
     [inputs, direction, spacingPercent, gapColor],

@@ -67,7 +67,7 @@ export function TargetSizeEditor(): ReactElement {
     <ToolLayout
       job={job}
       preview={<ResultPreview job={job} />}
-      summaryDetail={result && !isBatch ? t('target.quality', { quality: result.quality }) : undefined}
+      summary={{ detail: result && !isBatch ? t('target.quality', { quality: result.quality }) : undefined }}
       startLabel={isBatch ? t('start', { count: inputs.length }) : undefined}
     >
       <TargetField value={typedKb} onChange={setTypedKb} />
