@@ -1,7 +1,8 @@
-import { BlendMode, ClipOp, Skia, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { toRect, type Size } from '@/domain/geometry';
-import { createPaint, drawImageInRect, type Scene } from '@/services/drawing/scene';
+import { createPaint, type Scene } from '@/services/drawing/scene';
+import { createImageShader } from '@/services/effects/shaderScene';
 
 export const BORDER_STYLES = ['classic', 'instant'] as const;
 
@@ -24,7 +25,6 @@ export function createBorderScene(image: SkImage, imageSize: Size, options: Bord
   const shortSide = Math.min(imageSize.width, imageSize.height);
   const borderWidth = Math.ceil((shortSide * options.widthPercent) / 100);
   const radius = (shortSide * options.radiusPercent) / 100;
-  const imageRect = { ...toRect(imageSize), x: borderWidth, y: borderWidth };
   const size = {
     width: imageSize.width + 2 * borderWidth,
     height: imageSize.height + borderWidth + borderWidth * BOTTOM_WIDTH_RATIOS[options.style],
@@ -36,9 +36,10 @@ export function createBorderScene(image: SkImage, imageSize: Size, options: Bord
       // Replacing the border's pixels, instead of blending over them, keeps the photo's transparency.
       const imagePaint = disposeLater(Skia.Paint());
       imagePaint.setBlendMode(BlendMode.Src);
+      imagePaint.setShader(createImageShader(image, imageSize)(disposeLater));
       canvas.save();
-      canvas.clipRRect({ rect: imageRect, rx: radius, ry: radius }, ClipOp.Intersect, true);
-      drawImageInRect(canvas, image, imageRect, imagePaint);
+      canvas.translate(borderWidth, borderWidth);
+      canvas.drawRRect({ rect: toRect(imageSize), rx: radius, ry: radius }, imagePaint);
       canvas.restore();
     },
   };
