@@ -14,9 +14,14 @@ async function requestAddAccess(): Promise<boolean> {
   return (await requestPermissionsAsync(isWriteOnly)).granted;
 }
 
+/** Android derives no MIME type from a URI with one of these characters, which `encodeURIComponent` keeps. */
+function encodePunctuation(uri: string): string {
+  return uri.replace(/[!'*~]/g, (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`);
+}
+
 async function saveToPhotos({ uri }: OutgoingFile): Promise<void> {
   if (!(await requestAddAccess())) throw new AppError('save-denied', 'Add-only photo access is denied');
-  await Asset.create(uri);
+  await Asset.create(encodePunctuation(uri));
 }
 
 export const fileExporter: FileExporter = {

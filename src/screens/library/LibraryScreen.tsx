@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAccent } from '@/hooks/useSetting';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useServices } from '@/providers/ServicesProvider';
-import { colors } from '@/theme/tokens';
+import { colors, NARROW_WINDOW_WIDTH } from '@/theme/tokens';
 
 import { DeleteDialog } from './DeleteDialog';
 import { DraftsTab } from './DraftsTab';
@@ -21,9 +21,6 @@ import { PresetsTab } from './PresetsTab';
 import { useRecordDeletion } from './useRecordDeletion';
 
 const TAB_IDS = ['outputs', 'drafts', 'presets', 'palette'] as const;
-
-/** Below this window width the tabs use smaller text, so that the last one stays in view. */
-const NARROW_WINDOW_WIDTH = 360;
 
 type TabId = (typeof TAB_IDS)[number];
 
