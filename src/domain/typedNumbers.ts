@@ -4,8 +4,6 @@ export interface NumberRule {
   allowsFraction?: boolean;
 }
 
-export type NumberProblem = 'not-a-number' | 'fraction' | 'out-of-range';
-
 export type TypedNumber =
   { value: number; problem: null | 'out-of-range' } | { value: null; problem: 'not-a-number' | 'fraction' };
 

@@ -8,7 +8,7 @@ import { useToolSession } from '@/providers/ToolSession';
 import type { JobTask } from '@/services/jobTask';
 import { runJob, type JobRun } from '@/services/runJob';
 
-export const JOB_DEBOUNCE_MS = 300;
+const JOB_DEBOUNCE_MS = 300;
 
 export interface Job<Details = unknown> {
   task: JobTask<Details> | null;

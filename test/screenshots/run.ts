@@ -21,9 +21,8 @@ const { values: options } = parseArgs({
 async function capturePage(page: Page, name: string): Promise<void> {
   const outputPath = path.join(options.output, `${name}.png`);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
+  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await page.screenshot({ path: outputPath });
   console.log(`  ${outputPath}`);
 }

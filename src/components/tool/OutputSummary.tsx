@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -8,7 +8,7 @@ import { FORMAT_TRAITS } from '@/domain/fileFormats';
 import type { MediaInput } from '@/domain/media';
 import type { JobItem, Output } from '@/domain/outputs';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, getTintColor } from '@/theme/tokens';
+import { colors, getTintColor, NARROW_WINDOW_WIDTH } from '@/theme/tokens';
 
 const STALE_OPACITY = 0.5;
 
@@ -59,6 +59,7 @@ export function OutputSummary({
 }: OutputSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatFileSize, formatDimensions, formatDuration } = useFormatters();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const doneItems = items.filter((item) => !item.error);
   const failedCount = items.length - doneItems.length;
   const outputs = doneItems.flatMap((item) => item.outputs);
@@ -99,7 +100,11 @@ export function OutputSummary({
               <Icon name="arrow-forward" size={15} color={colors.muted} />
             </>
           )}
-          <AppText variant="result" color={hasResult ? colors.primary : colors.secondary} isTabular>
+          <AppText
+            variant={isNarrow ? 'stateTitle' : 'result'}
+            color={hasResult ? colors.primary : colors.secondary}
+            isTabular
+          >
             {headlineByteCount > 0 ? formatFileSize(headlineByteCount) : '—'}
           </AppText>
         </View>

@@ -6,6 +6,7 @@ import { getImageSource } from '@/domain/media';
 import { useSceneJob, type SceneFactory } from '@/hooks/useSceneJob';
 import { usePreviewImage } from '@/hooks/useSkiaResources';
 import { useImageInput } from '@/hooks/useToolInputs';
+import { flattenScene } from '@/services/drawing/rasterizeScene';
 import { createImageScene } from '@/services/drawing/scene';
 
 import { FormatField } from './FormatField';
@@ -18,15 +19,25 @@ interface LivePreviewProps {
   isComparable?: boolean;
   /** See ScenePreview. */
   showsOutline?: boolean;
+  /** The output format has no alpha, so the preview shows the white that the file gets. */
+  isFlattened?: boolean;
 }
 
 /** Draws the scene on a reduced copy of the selected input, at once on every change. */
-export function LivePreview({ createScene, isComparable, showsOutline }: LivePreviewProps): ReactElement {
+export function LivePreview({
+  createScene,
+  isComparable,
+  showsOutline,
+  isFlattened,
+}: LivePreviewProps): ReactElement {
   const input = useImageInput();
   const { value, error, isLoading } = usePreviewImage(getImageSource(input));
   const image = isLoading ? undefined : value?.image;
   const inputScene = useMemo(() => image && createImageScene(image, input), [image, input]);
-  const scene = useMemo(() => image && createScene?.(image, input), [createScene, image, input]);
+  const scene = useMemo(() => {
+    const drawnScene = image && createScene?.(image, input);
+    return drawnScene && isFlattened ? flattenScene(drawnScene) : drawnScene;
+  }, [createScene, image, input, isFlattened]);
 
   if (!inputScene) return <PreviewPlaceholder hasFailed={error !== null} />;
   return (
@@ -38,7 +49,7 @@ export function LivePreview({ createScene, isComparable, showsOutline }: LivePre
   );
 }
 
-interface SceneToolProps extends LivePreviewProps {
+interface SceneToolProps extends Omit<LivePreviewProps, 'isFlattened'> {
   /** Ends the output's file name, for example `inverted`. */
   nameSuffix: string;
   /** The scene makes parts of an opaque photo transparent. */
@@ -60,7 +71,12 @@ export function SceneTool({
     <ToolLayout
       job={job}
       preview={
-        <LivePreview createScene={createScene} isComparable={isComparable} showsOutline={showsOutline} />
+        <LivePreview
+          createScene={createScene}
+          isComparable={isComparable}
+          showsOutline={showsOutline}
+          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
+        />
       }
     >
       {children}
