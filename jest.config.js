@@ -25,6 +25,7 @@ const sharedConfig = {
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    { ...sharedConfig, displayName: 'timing', testMatch: ['<rootDir>/bench/**/*.timing.tsx'] },
   ],
 };
 

@@ -49,10 +49,12 @@ export async function createToolInputs(tool, size) {
   return Array(tool.input === 'image-set' || tool.input === 'any' ? 2 : 1).fill({ name: 'input.jpg', bytes });
 }
 
+export const performFirstSteps = (tool) => FIRST_STEPS[tool.id]?.();
+
 /** Opens `tool` with its default options. */
 export async function openCatalogTool(tool, device, size) {
   await openTool(tool.id, await createToolInputs(tool, size), device);
-  await FIRST_STEPS[tool.id]?.();
+  await performFirstSteps(tool);
 }
 
 /** Presses Start if the tool waits for it, and returns the first of `testIds` that becomes available. */
