@@ -13,7 +13,7 @@ export interface AsyncResult<Value> {
 
 /**
  * Runs `task` whenever its identity changes, so memoize it; null runs nothing. A superseded task is
- * aborted, and a value that it still returns goes to `releaseValue`.
+ * aborted. A value that is never rendered goes to `releaseValue`, whose identity must not change.
  */
 export function useAsyncResult<Value>(
   task: AsyncTask<Value> | null,
@@ -24,18 +24,31 @@ export function useAsyncResult<Value>(
     value: Value | null;
     error: AppError | null;
   }>();
+  const [uncommittedValues] = useState(() => new Set<Value>());
+
+  // React drops a state update when the same batch unmounts the component, so the caller never sees its value.
+  useEffect(() => {
+    if (settled?.value) uncommittedValues.delete(settled.value);
+  }, [settled, uncommittedValues]);
+  useEffect(
+    () => () => uncommittedValues.forEach((value) => releaseValue?.(value)),
+    [uncommittedValues, releaseValue],
+  );
 
   useEffect(() => {
     if (!task) return undefined;
     const controller = new AbortController();
     task(controller.signal).then(
-      (value) =>
-        controller.signal.aborted ? releaseValue?.(value) : setSettled({ task, value, error: null }),
+      (value) => {
+        if (controller.signal.aborted) return releaseValue?.(value);
+        if (releaseValue) uncommittedValues.add(value);
+        setSettled({ task, value, error: null });
+      },
       (error: unknown) =>
         controller.signal.aborted || setSettled({ task, value: null, error: toAppError(error) }),
     );
     return () => controller.abort();
-  }, [task, releaseValue]);
+  }, [task, releaseValue, uncommittedValues]);
 
   const isSettled = settled?.task === task;
   return {
