@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useAccent } from '@/hooks/useSetting';
@@ -57,10 +57,17 @@ export function Chip({ label, icon, testID, isSelected, onPress }: ChipProps): R
   );
 }
 
+interface ScrollRowProps {
+  label?: string;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** A row that scrolls sideways, out to the edges of the screen's 16 dp gutter. */
-export function ScrollRow({ label, children }: { label?: string; children: ReactNode }): ReactElement {
+export function ScrollRow({ label, ref, children }: ScrollRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       aria-label={label}
       showsHorizontalScrollIndicator={false}
