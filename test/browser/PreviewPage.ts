@@ -39,6 +39,8 @@ export interface PreviewPage {
   pickSamples(sampleNames: SampleName[], buttonTestId?: string): Promise<void>;
   /** Presses `buttonTestId` (`pick-files` by default), and answers the file chooser. */
   pickFiles(filePaths: string[], buttonTestId?: string): Promise<void>;
+  /** Like `pickFiles`, for files that exist only in memory. */
+  pickBytes(files: { name: string; bytes: Uint8Array }[]): Promise<void>;
   /** Waits until `save-to-files` is enabled. */
   waitForOutput(): Promise<void>;
   downloadOutput(): Promise<DownloadedFile>;
@@ -100,6 +102,13 @@ export function createPreviewPage(page: Page, origin: string, defaults: OpenOpti
     async pickFiles(filePaths, buttonTestId = 'pick-files') {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(buttonTestId)]);
       await chooser.setFiles(filePaths);
+    },
+    async pickBytes(files) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('pick-files')]);
+      const mimeType = 'application/octet-stream';
+      await chooser.setFiles(
+        files.map(({ name, bytes }) => ({ name, mimeType, buffer: Buffer.from(bytes) })),
+      );
     },
     waitForOutput: () =>
       findVisible('save-to-files')
