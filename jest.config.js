@@ -25,7 +25,6 @@ const sharedConfig = {
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
-    { ...sharedConfig, displayName: 'timing', testMatch: ['<rootDir>/bench/**/*.timing.tsx'] },
   ],
 };
 
@@ -40,5 +39,6 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/corpus/', '<rootDir>/test/e2e/'],
     },
     { ...sharedConfig, displayName: 'corpus', testMatch: ['<rootDir>/test/corpus/**/*.test.ts?(x)'] },
+    { ...sharedConfig, displayName: 'timing', testMatch: ['<rootDir>/bench/**/*.timing.tsx'] },
   ],
 };
