@@ -94,7 +94,10 @@ async function renderEffectCards(): Promise<void> {
     warmth: 50,
   });
 
-  await writeCard('pixel-art', createPixelArtPreviewScene(image, size, { blockSize: 16, palette: [] }));
+  await writeCard(
+    'pixel-art',
+    createPixelArtPreviewScene(image, image, size, { blockSize: 16, palette: [] }),
+  );
   await writeCard('sketch', createSketchScene(image, size, { strokeMap, pencil: 'graphite', strength: 65 }));
   await writeCard('ascii-art', ascii.scene);
   await writeCard(

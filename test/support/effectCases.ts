@@ -14,6 +14,7 @@ import { createBorderScene } from '@/tools/border/borderScene';
 import { createFilterScene } from '@/tools/filters/filterScene';
 import { createInvertScene } from '@/tools/invert/invertScene';
 import {
+  BLOCK_SAMPLE_SIDE_PX,
   createPixelArtExportScene,
   createPixelArtPreviewScene,
   getDefaultBlockSize,
@@ -46,12 +47,23 @@ function prepareWith(createScene: (image: SkImage, size: Size) => Scene): Prepar
   });
 }
 
+async function createSampleImage(
+  { device, previewImage, size }: EffectInput,
+  maxSide: number,
+): Promise<SkImage> {
+  return createSkiaImage(
+    await readScenePixels(device, createImageScene(previewImage, limitSize(size, maxSide))),
+  );
+}
+
 /** Each effect with typical options, for the tests that apply to all of them and for the benchmark. */
 export const EFFECT_CASES = {
-  async pixelArt({ device, fullImage, previewImage, size }) {
+  async pixelArt(input) {
+    const { device, fullImage, previewImage, size } = input;
+    const blockSample = await createSampleImage(input, BLOCK_SAMPLE_SIDE_PX);
     const options = { blockSize: getDefaultBlockSize(size), palette: [] };
     return {
-      createPreviewScene: () => createPixelArtPreviewScene(previewImage, size, options),
+      createPreviewScene: () => createPixelArtPreviewScene(previewImage, blockSample, size, options),
       createExportScene: () => createPixelArtExportScene(device, fullImage, size, options),
     };
   },
@@ -61,10 +73,10 @@ export const EFFECT_CASES = {
       createSketchScene(image, size, { strokeMap, pencil: 'colored', strength: 60 }),
     )(input);
   },
-  async asciiArt({ device, previewImage, size }) {
+  async asciiArt(input) {
+    const { device, size } = input;
     const typeface = await loadTypeface(device.fontReader, 'mono');
-    const sample = createImageScene(previewImage, limitSize(size, getSampleSide(size)));
-    const sampleImage = createSkiaImage(await readScenePixels(device, sample));
+    const sampleImage = await createSampleImage(input, getSampleSide(size));
     const createScene = (): Scene =>
       createAsciiArt(sampleImage, size, typeface, {
         columnCount: 200,

@@ -12,10 +12,11 @@ import {
 
 import { clampNumber, type Size } from '@/domain/geometry';
 import type { PixelBuffer } from '@/domain/media';
+import { createSkiaImage } from '@/services/decodeImage';
 import { readScenePixelsSync } from '@/services/drawing/rasterizeScene';
-import { createPaint, resizeScene, type Scene } from '@/services/drawing/scene';
-import { createCellMeanShader, createCellScene } from '@/services/effects/cellGrid';
-import { createShaderScene } from '@/services/effects/shaderScene';
+import { createImageScene, createPaint, resizeScene, type Scene } from '@/services/drawing/scene';
+import { createCellScene } from '@/services/effects/cellGrid';
+import { createImageShader, createShaderScene } from '@/services/effects/shaderScene';
 import { contentColors } from '@/theme/tokens';
 
 import {
@@ -130,6 +131,17 @@ function createAsciiScene(
   };
 }
 
+/** Reduces to square pixels first, because a mipmap level that suits the cell's height would blur across columns. */
+function averageCells(image: SkImage, gridSize: Size): PixelBuffer {
+  const squareGridSize = { width: gridSize.width, height: gridSize.height * CELL_HEIGHT_RATIO };
+  const squareCells = createSkiaImage(readScenePixelsSync(createImageScene(image, squareGridSize)));
+  try {
+    return readScenePixelsSync(createShaderScene(createImageShader(squareCells, gridSize), gridSize));
+  } finally {
+    squareCells.dispose();
+  }
+}
+
 /** `image` is the photo reduced to about `getSampleSide`, because its cells are averaged on the calling thread. */
 export function createAsciiArt(
   image: SkImage,
@@ -138,8 +150,7 @@ export function createAsciiArt(
   options: AsciiOptions,
 ): AsciiArt {
   const gridSize = getGridSize(photoSize, options.columnCount);
-  const cellMeans = createCellMeanShader(image, gridSize, { width: 1, height: 1 });
-  const cells = readScenePixelsSync(createShaderScene(cellMeans, gridSize));
+  const cells = averageCells(image, gridSize);
   const lines = convertCellsToLines(cells, CHARACTER_SETS[options.characterSet], options.inkStyle === 'dark');
   return {
     text: `${lines.join('\n')}\n`,

@@ -18,7 +18,7 @@ import { createPixelArtPreviewScene, getDefaultBlockSize } from './pixelArtScene
 
 function pixelate(pixels: PixelBuffer, blockSize: number): PixelBuffer {
   return renderEffect(pixels, (image, size) =>
-    createPixelArtPreviewScene(image, size, { blockSize, palette: [] }),
+    createPixelArtPreviewScene(image, image, size, { blockSize, palette: [] }),
   );
 }
 

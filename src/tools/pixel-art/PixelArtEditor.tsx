@@ -21,6 +21,7 @@ import { useDevice } from '@/providers/ServicesProvider';
 
 import { createPalettes, PALETTE_NAMES, type PaletteName } from './palettes';
 import {
+  BLOCK_SAMPLE_SIDE_PX,
   createPixelArtExportScene,
   createPixelArtPreviewScene,
   getDefaultBlockSize,
@@ -38,15 +39,26 @@ export function PixelArtEditor(): ReactElement {
   const [blockSize, setBlockSize] = useState(() => getDefaultBlockSize(input));
   const [paletteName, setPaletteName] = useState<PaletteName>('full');
 
-  const { value: sample, error } = usePreviewImage(getImageSource(input), PALETTE_SAMPLE_SIDE_PX);
+  const { value: sample, error: sampleError } = usePreviewImage(
+    getImageSource(input),
+    PALETTE_SAMPLE_SIDE_PX,
+  );
+  const { value: blockSample, error: blockSampleError } = usePreviewImage(
+    getImageSource(input),
+    BLOCK_SAMPLE_SIDE_PX,
+  );
+  const error = sampleError ?? blockSampleError;
   const palettes = useMemo(() => sample && createPalettes(sample.image), [sample]);
   const options = useMemo(
     () => palettes && { blockSize, palette: palettes[paletteName] },
     [blockSize, palettes, paletteName],
   );
   const createPreviewScene = useMemo(
-    () => options && ((image: SkImage, size: Size) => createPixelArtPreviewScene(image, size, options)),
-    [options],
+    () =>
+      options &&
+      blockSample &&
+      ((image: SkImage, size: Size) => createPixelArtPreviewScene(image, blockSample.image, size, options)),
+    [options, blockSample],
   );
   const createExportScene = useMemo(
     () =>
@@ -61,10 +73,15 @@ export function PixelArtEditor(): ReactElement {
         const scene =
           sample &&
           palettes &&
-          createPixelArtPreviewScene(sample.image, limitSize(sample.source, PALETTE_SAMPLE_SIDE_PX), {
-            blockSize: THUMBNAIL_BLOCK_SIZE,
-            palette: palettes[name],
-          });
+          createPixelArtPreviewScene(
+            sample.image,
+            sample.image,
+            limitSize(sample.source, PALETTE_SAMPLE_SIDE_PX),
+            {
+              blockSize: THUMBNAIL_BLOCK_SIZE,
+              palette: palettes[name],
+            },
+          );
         return {
           value: name,
           label: t(`pixelArt.palettes.${name}`),
@@ -76,7 +93,16 @@ export function PixelArtEditor(): ReactElement {
   );
 
   return (
-    <ToolLayout job={job} preview={<LivePreview createScene={createPreviewScene} isComparable />}>
+    <ToolLayout
+      job={job}
+      preview={
+        <LivePreview
+          createScene={createPreviewScene}
+          isComparable
+          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
+        />
+      }
+    >
       {error && <Notice tone="error" testID="error-message" {...formatError(error)} />}
       <TileGroup
         label={t('pixelArt.palette')}

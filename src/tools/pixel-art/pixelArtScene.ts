@@ -13,8 +13,11 @@ export const MAX_BLOCK_SIZE = 64;
 
 const DEFAULT_BLOCKS_PER_LONG_SIDE = 80;
 
-/** A finer grid has few samples a block, so the preview leaves it to the GPU instead of the JavaScript thread. */
-const MAX_PRERENDERED_BLOCK_COUNT = 100_000;
+/** The preview averages a copy of this long side, which bounds its work on the JavaScript thread. */
+export const BLOCK_SAMPLE_SIDE_PX = 480;
+
+/** A finer grid has under 3 pixels of that copy for each block, so the GPU averages the larger preview image. */
+const MAX_PRERENDERED_GRID_SIDE = BLOCK_SAMPLE_SIDE_PX / 3;
 
 export interface PixelArtOptions {
   /** In pixels of the full-size photo. */
@@ -81,15 +84,18 @@ function enlargeGridScene(grid: Scene, size: Size, blockSize: number): Scene {
   };
 }
 
-/** For a reduced `image`: it averages the blocks on the calling thread. */
-export function createPixelArtPreviewScene(image: SkImage, size: Size, options: PixelArtOptions): Scene {
-  const grid = createGridScene(image, size, options);
-  const isFine = grid.size.width * grid.size.height > MAX_PRERENDERED_BLOCK_COUNT;
-  return enlargeGridScene(
-    isFine ? grid : createCellScene(readScenePixelsSync(grid)),
-    size,
-    options.blockSize,
-  );
+/** `image` is the reduced photo, and `blockSample` a copy whose long side is at most `BLOCK_SAMPLE_SIDE_PX`. */
+export function createPixelArtPreviewScene(
+  image: SkImage,
+  blockSample: SkImage,
+  size: Size,
+  options: PixelArtOptions,
+): Scene {
+  const isFine = Math.max(size.width, size.height) / options.blockSize > MAX_PRERENDERED_GRID_SIDE;
+  const grid = isFine
+    ? createGridScene(image, size, options)
+    : createCellScene(readScenePixelsSync(createGridScene(blockSample, size, options)));
+  return enlargeGridScene(grid, size, options.blockSize);
 }
 
 /** For a full-size `image`: it averages the blocks off the JavaScript thread. */
