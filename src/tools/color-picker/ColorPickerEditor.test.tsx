@@ -1,7 +1,8 @@
 import { dragThrough } from '@test/support/editorSteps';
 import { layOutPreview, openTool, pressControl } from '@test/support/renderApp';
 import { createPngBytes } from '@test/support/subjectFixtures';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 /** 16 × 16 pixels, each with its column in red and its row in green. The first row is transparent. */
 async function openGradient() {
@@ -30,6 +31,31 @@ it('picks the pixel where a drag ends, with a haptic', async () => {
   ]);
   expect(await screen.findByText('#203040')).toBeOnTheScreen();
   expect(device.system.haptics).toContain('selection');
+});
+
+/** Leaves the finger down on the pixel (2, 3), which `dragThrough` cannot. */
+async function startDrag() {
+  await openGradient();
+  await layOutPreview(160, 160);
+  await dragThrough('pick-tap', [{ x: 85, y: 85 }]);
+  const { handlers } = getByGestureTestId('pick-drag');
+  await act(async () => {
+    handlers.onStart({ x: 100, y: 100 });
+    handlers.onUpdate({ x: 25, y: 39 });
+  });
+  return handlers;
+}
+
+it('shows the color under the finger during a drag', async () => {
+  await startDrag();
+  expect(await screen.findByText('#203040')).toBeOnTheScreen();
+});
+
+it('returns to the earlier color when a drag is cancelled', async () => {
+  const handlers = await startDrag();
+  await screen.findByText('#203040');
+  await act(async () => handlers.onEnd({}, false));
+  expect(await screen.findByText('#808040')).toBeOnTheScreen();
 });
 
 it('moves by one pixel with a nudge button', async () => {

@@ -112,8 +112,10 @@ export function ColorPickerEditor(): ReactElement {
           <PickerCanvas
             photo={preview.value.image}
             size={input}
-            sample={sample}
+            pixel={pixel}
+            patch={sample.patch}
             showsHint={pixel === centerPixel}
+            onDrag={setPixel}
             onPick={pickPixel}
           />
         }

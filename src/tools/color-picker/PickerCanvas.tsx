@@ -19,18 +19,32 @@ const MAX_TAP_DURATION_MS = 10_000;
 interface PickerCanvasProps {
   photo: SkImage;
   size: Size;
-  sample: PixelSample;
+  pixel: Point;
+  patch: PixelSample['patch'];
   showsHint: boolean;
+  /** Reports the pixel under a finger that is still down, and the first pixel again if the drag is cancelled. */
+  onDrag(pixel: Point): void;
   onPick(pixel: Point): void;
 }
 
-export function PickerCanvas({ photo, size, sample, showsHint, onPick }: PickerCanvasProps): ReactElement {
+export function PickerCanvas({
+  photo,
+  size,
+  pixel,
+  patch,
+  showsHint,
+  onDrag,
+  onPick,
+}: PickerCanvasProps): ReactElement {
   const { t } = useTranslation('smart');
   const zoom = useZoom(size);
   const { viewport, contentSize } = zoom;
-  const { pixel } = sample;
   const livePixel = useSharedValue(pixel);
-  useEffect(() => livePixel.set(pixel), [livePixel, pixel]);
+  const pixelBeforeDrag = useSharedValue<Point | null>(null);
+  useEffect(() => {
+    // During a drag, `pixel` lags behind the finger.
+    if (!pixelBeforeDrag.get()) livePixel.set(pixel);
+  }, [livePixel, pixelBeforeDrag, pixel]);
 
   function moveLoupe(viewPoint: Point): void {
     'worklet';
@@ -41,12 +55,22 @@ export function PickerCanvas({ photo, size, sample, showsHint, onPick }: PickerC
     .withTestId('pick-drag')
     .maxPointers(1)
     .minDistance(2)
-    .onStart(moveLoupe)
-    .onUpdate(moveLoupe)
+    .onStart((event) => {
+      pixelBeforeDrag.set(livePixel.get());
+      moveLoupe(event);
+      scheduleOnRN(onDrag, livePixel.get());
+    })
+    .onUpdate((event) => {
+      const previous = livePixel.get();
+      moveLoupe(event);
+      const current = livePixel.get();
+      if (current.x !== previous.x || current.y !== previous.y) scheduleOnRN(onDrag, current);
+    })
     .onEnd((_event, isCompleted) => {
       // A second finger cancels the drag: the user is zooming, not picking.
-      if (isCompleted) scheduleOnRN(onPick, livePixel.get());
-      else livePixel.set(pixel);
+      if (!isCompleted) livePixel.set(pixelBeforeDrag.get() ?? pixel);
+      pixelBeforeDrag.set(null);
+      scheduleOnRN(isCompleted ? onPick : onDrag, livePixel.get());
     });
   const tap = Gesture.Tap()
     .withTestId('pick-tap')
@@ -61,7 +85,7 @@ export function PickerCanvas({ photo, size, sample, showsHint, onPick }: PickerC
     <ZoomCanvas
       zoom={zoom}
       editGesture={Gesture.Exclusive(drag, tap)}
-      viewNodes={<Loupe zoom={zoom} photo={photo} patch={sample.patch} pixel={livePixel} />}
+      viewNodes={<Loupe zoom={zoom} photo={photo} patch={patch} pixel={livePixel} />}
       overlay={showsHint && <CanvasHint message={t('picker.hint')} />}
     >
       <Image image={photo} rect={toRect(contentSize)} fit="fill" />

@@ -10,11 +10,10 @@ import type { AppServices } from '@/services/appServices';
 const PATCH_RADIUS_PX = 8;
 
 export interface PixelSample {
-  pixel: Point;
   color: RgbColor;
   /** 0 to 1. */
   opacity: number;
-  /** The full-resolution pixels around `pixel`, and the position of their top left corner. */
+  /** The full-resolution pixels around the sampled one, and the position of their top left corner. */
   patch: PixelBuffer & Point;
 }
 
@@ -46,6 +45,6 @@ export function samplePixel(
 
     const offset = ((pixel.y - y) * size.width + pixel.x - x) * 4;
     const [red = 0, green = 0, blue = 0, alpha = 0] = data.subarray(offset, offset + 4);
-    return { pixel, color: { red, green, blue }, opacity: alpha / 255, patch: { x, y, ...size, data } };
+    return { color: { red, green, blue }, opacity: alpha / 255, patch: { x, y, ...size, data } };
   });
 }
