@@ -76,6 +76,17 @@ it('cuts out by hand when no subject was found', async () => {
   expect([getPixel(pixels, 10, 10)[3], getPixel(pixels, 160, 160)[3]]).toEqual([255, 0]);
 });
 
+it('paints the mask with buttons alone', async () => {
+  const device = await openPortrait();
+  await pressControl('panel-mask');
+  await layOutPreview(PORTRAIT_SIDE, PORTRAIT_SIDE);
+  await pressControl('nudge-right');
+  await pressControl('nudge-right');
+  await pressControl('paint-at-cursor');
+  const pixels = await readPixels((await saveOutput(device)).bytes);
+  expect([getPixel(pixels, 160, 160)[3], getPixel(pixels, 192, 160)[3]]).toEqual([255, 0]);
+});
+
 it('undoes a stroke', async () => {
   const device = await openPortrait();
   await pressControl('panel-mask');

@@ -1,5 +1,6 @@
 import {
   BlendMode,
+  Circle,
   Group,
   Image,
   Paint,
@@ -14,13 +15,13 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { CanvasHint } from '@/components/preview/CanvasHint';
 import { ZoomCanvas } from '@/components/preview/ZoomCanvas';
-import { toRect } from '@/domain/geometry';
+import { toRect, type Point } from '@/domain/geometry';
 import { useScenePicture } from '@/hooks/useSkiaResources';
 import { useStrokeGesture } from '@/hooks/useStrokeGesture';
-import { useZoom } from '@/hooks/useZoom';
+import type { Zoom } from '@/hooks/useZoom';
 import type { Scene } from '@/services/drawing/scene';
 import { createBrushPath, type BrushMode } from '@/services/subject/selection';
-import { contentColors } from '@/theme/tokens';
+import { colors, contentColors } from '@/theme/tokens';
 
 import type { Selection } from './useSelection';
 
@@ -37,32 +38,61 @@ function createOverlayScene(selection: Scene): Scene {
   };
 }
 
+interface BrushCursorProps {
+  viewport: Zoom['viewport'];
+  position: Point;
+  diameterDp: number;
+}
+
+/** Skia nodes in view coordinates. */
+function BrushCursor({ viewport, position, diameterDp }: BrushCursorProps): ReactElement {
+  const center = useDerivedValue(() => {
+    const { x, y, scale } = viewport.get();
+    return { x: x + position.x * scale, y: y + position.y * scale };
+  });
+  return (
+    <>
+      <Circle c={center} r={diameterDp / 2} style="stroke" strokeWidth={4} color={colors.scrim} />
+      <Circle c={center} r={diameterDp / 2} style="stroke" strokeWidth={2} color={colors.primary} />
+    </>
+  );
+}
+
 interface MaskCanvasProps {
+  zoom: Zoom;
   photo: SkImage;
   selection: Selection;
   brushMode: BrushMode;
   /** The brush keeps its size on screen, so zooming in makes it finer. */
   brushSizeDp: number;
+  /** Where the buttons paint, in content coordinates. Null until they are used. */
+  cursor: Point | null;
+  onStroke(points: Point[]): void;
 }
 
 /** Shows the background tinted, and takes the brush strokes. */
-export function MaskCanvas({ photo, selection, brushMode, brushSizeDp }: MaskCanvasProps): ReactElement {
+export function MaskCanvas({
+  zoom,
+  photo,
+  selection,
+  brushMode,
+  brushSizeDp,
+  cursor,
+  onStroke,
+}: MaskCanvasProps): ReactElement {
   const { t } = useTranslation('smart');
   const { scene, strokes } = selection;
-  const zoom = useZoom(scene.size);
   const { viewport } = zoom;
   const overlay = useScenePicture(useMemo(() => createOverlayScene(scene), [scene]));
   const strokeWidth = useDerivedValue(() => brushSizeDp / viewport.get().scale);
-  const { gesture, points: livePoints } = useStrokeGesture(viewport, (points) => {
-    const stroke = { mode: brushMode, width: brushSizeDp / viewport.get().scale, points };
-    strokes.update((previous) => [...previous, stroke]);
-  });
+  const { gesture, points: livePoints } = useStrokeGesture(viewport, onStroke);
   const livePath = useDerivedValue(() => createBrushPath(livePoints.get()));
 
   return (
     <ZoomCanvas
       zoom={zoom}
       editGesture={gesture}
+      viewNodes={cursor && <BrushCursor viewport={viewport} position={cursor} diameterDp={brushSizeDp} />}
       overlay={strokes.value.length === 0 && <CanvasHint message={t('subject.brushHint')} />}
     >
       <Image image={photo} rect={toRect(scene.size)} fit="fill" />

@@ -5,14 +5,18 @@ import { View } from 'react-native';
 
 import { DiscardGuard } from '@/components/tool/DiscardGuard';
 import { FormatField } from '@/components/tool/FormatField';
+import { NudgeButtons } from '@/components/tool/NudgeButtons';
 import { ToolLayout } from '@/components/tool/ToolLayout';
 import { UndoButtons } from '@/components/tool/UndoButtons';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/ChipGroup';
 import { Note } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SliderField } from '@/components/ui/SliderField';
 import { TileGroup } from '@/components/ui/TileGroup';
+import { clampNumber, type Point } from '@/domain/geometry';
 import type { SceneJob } from '@/hooks/useSceneJob';
+import { useZoom } from '@/hooks/useZoom';
 import { useDevice } from '@/providers/ServicesProvider';
 import type { BrushMode } from '@/services/subject/selection';
 
@@ -20,6 +24,8 @@ import { MaskCanvas } from './MaskCanvas';
 import type { Selection } from './useSelection';
 
 const BRUSH_SIZES_DP = { minimum: 4, initial: 32, maximum: 100 };
+/** A fraction of the brush width, so that consecutive dots overlap. */
+const CURSOR_STEP_RATIO = 0.5;
 
 interface SubjectToolLayoutProps {
   photo: SkImage;
@@ -43,8 +49,40 @@ export function SubjectToolLayout({
   const [isEditingMask, setIsEditingMask] = useState(selection.isUnmarked);
   const [brushMode, setBrushMode] = useState<BrushMode>('erase');
   const [brushSizeDp, setBrushSizeDp] = useState(BRUSH_SIZES_DP.initial);
+  const [cursor, setCursor] = useState<Point | null>(null);
+  const { size } = selection.scene;
+  const zoom = useZoom(size);
+  const cursorPosition = cursor ?? { x: size.width / 2, y: size.height / 2 };
+  const getBrushWidth = (): number => brushSizeDp / zoom.viewport.get().scale;
+
+  function addStroke(points: Point[]): void {
+    const stroke = { mode: brushMode, width: getBrushWidth(), points };
+    selection.strokes.update((previous) => [...previous, stroke]);
+  }
+
+  function moveCursor(direction: Point): void {
+    const distance = getBrushWidth() * CURSOR_STEP_RATIO;
+    setCursor({
+      x: clampNumber(cursorPosition.x + direction.x * distance, 0, size.width),
+      y: clampNumber(cursorPosition.y + direction.y * distance, 0, size.height),
+    });
+  }
+
+  function paintAtCursor(): void {
+    setCursor(cursorPosition);
+    addStroke([cursorPosition]);
+  }
+
   const maskCanvas = (
-    <MaskCanvas photo={photo} selection={selection} brushMode={brushMode} brushSizeDp={brushSizeDp} />
+    <MaskCanvas
+      zoom={zoom}
+      photo={photo}
+      selection={selection}
+      brushMode={brushMode}
+      brushSizeDp={brushSizeDp}
+      cursor={cursor}
+      onStroke={addStroke}
+    />
   );
 
   const brushControls = (
@@ -84,6 +122,10 @@ export function SubjectToolLayout({
           onChange={setBrushSizeDp}
         />
       </Card>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <NudgeButtons onNudge={moveCursor} />
+        <Chip label={t('subject.paint')} testID="paint-at-cursor" onPress={paintAtCursor} />
+      </View>
     </>
   );
 

@@ -7,15 +7,23 @@ import { getImageSource } from '@/domain/media';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { usePreviewImage } from '@/hooks/useSkiaResources';
 import { useDevice } from '@/providers/ServicesProvider';
+import { flattenScene } from '@/services/drawing/rasterizeScene';
 
 import { createCutoutScene, measureSubjectBounds, type CutoutOptions } from './cutoutScene';
+
+interface CutoutPreviewProps extends CutoutOptions {
+  photo: SkImage;
+  /** The output format has no alpha. */
+  isFlattened: boolean;
+}
 
 export function CutoutPreview({
   photo,
   selection,
   backdrop,
   cropsToSubject,
-}: CutoutOptions & { photo: SkImage }): ReactElement {
+  isFlattened,
+}: CutoutPreviewProps): ReactElement {
   const device = useDevice();
   const backdropSource = backdrop === null || typeof backdrop === 'string' ? null : getImageSource(backdrop);
   const backdropImage = usePreviewImage(backdropSource).value?.image ?? null;
@@ -28,9 +36,9 @@ export function CutoutPreview({
   ).value;
   const cropRect = cropsToSubject ? bounds : null;
 
-  const scene = useMemo(
-    () => createCutoutScene(photo, selection, cropRect ?? toRect(selection.size), previewBackdrop),
-    [photo, selection, cropRect, previewBackdrop],
-  );
+  const scene = useMemo(() => {
+    const cutout = createCutoutScene(photo, selection, cropRect ?? toRect(selection.size), previewBackdrop);
+    return isFlattened ? flattenScene(cutout) : cutout;
+  }, [photo, selection, cropRect, previewBackdrop, isFlattened]);
   return <ScenePreview scene={scene} />;
 }

@@ -41,6 +41,8 @@ export const scenarios: ScreenshotScenarios = {
       [0.4, 0.85],
       [0.6, 0.9],
     ]);
+    await press('nudge-left');
+    await press('paint-at-cursor');
     await capture('cutout-mask');
   },
   async noSubject({ open, press, pickSamples, waitForTestId, capture }) {
