@@ -51,6 +51,7 @@ export interface ImageInput extends ImportedFile, ImageHeader {
 export interface VideoInput extends ImportedFile, VideoInfo {
   kind: 'video';
   format: VideoFormat;
+  isH264: boolean;
 }
 
 export type MediaInput = ImageInput | VideoInput;

@@ -45,7 +45,7 @@ async function importVideo(
   const info = await device.videoCodec.readInfo(uri);
   const thumbnailUri = joinUri(directory, 'thumbnail.jpg');
   await device.videoFrames.writeThumbnail(uri, 0, VIDEO_THUMBNAIL_SIDE_PX, thumbnailUri);
-  return { ...info, kind: 'video', format, thumbnailUri };
+  return { ...info, kind: 'video', format, isH264: structure.isH264, thumbnailUri };
 }
 
 async function readFormat(device: Device, uri: string): Promise<FileFormat> {

@@ -227,6 +227,18 @@ it('trims with no visible loss', async () => {
   expect(Number(/All:([\d.]+)/.exec(String(stderr))?.[1])).toBeGreaterThan(0.97);
 });
 
+it.each(corpusVideos)(
+  'trims $path to half its length in fewer bytes',
+  async ({ absolutePath }) => {
+    const { input, outputPath } = await runWithFfmpeg(absolutePath, (context, source, createOutputUri) => {
+      const settings = planTrim(source, { startMs: 0, endMs: source.durationMs / 2 });
+      return transcodeVideo(context, source, settings, createOutputUri);
+    });
+    expect(await files.getSize(toUri(outputPath))).toBeLessThan(input.byteCount);
+  },
+  ENCODE_TIMEOUT_MS,
+);
+
 describe('the ffmpeg stand-ins', () => {
   it('write the frame that is displayed at a time of a sequence with uneven delays', async () => {
     const frames = await Promise.all(

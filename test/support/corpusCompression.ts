@@ -5,9 +5,11 @@ import path from 'node:path';
 import type { VideoInput } from '@/domain/media';
 import { joinUri } from '@/domain/uris';
 import type { SizeTarget } from '@/domain/video/planCompression';
+import { readVideoStructure } from '@/formats/video/readVideoStructure';
 import { finalizeOutput } from '@/services/finalizeOutput';
 import { compressVideo, type CompressionDetails } from '@/services/video/compressVideo';
 import type { VideoJobContext, VideoOutputFile } from '@/services/video/videoJob';
+import { withFile } from '@/services/withFile';
 
 import { createFfmpegVideoCodec } from '../device/ffmpegVideoCodec';
 import { createNodeFileStore, toPath, toUri } from '../device/nodeFileStore';
@@ -41,6 +43,7 @@ export async function runWithFfmpeg<Details>(
   const input: VideoInput = {
     ...(await videoCodec.readInfo(toUri(inputPath))),
     kind: 'video',
+    isH264: (await withFile(files, toUri(inputPath), 'read', readVideoStructure)).isH264,
     format: inputPath.endsWith('.mov') ? 'mov' : 'mp4',
     id: 'input',
     uri: toUri(inputPath),

@@ -9,6 +9,8 @@ export interface TrackSpec {
   fillByte: number;
   /** Further children of the trak box. */
   extraBoxes?: Uint8Array[];
+  /** Children of a video track's sample entry. */
+  sampleEntryBoxes?: Uint8Array[];
 }
 
 export interface Mp4Spec {
@@ -71,7 +73,14 @@ function buildSampleEntry(track: TrackSpec, packedSize: number): Uint8Array {
   if (track.handlerType === 'vide') {
     const sizeFields = encodeUint32s(0, 0, 0, 0, packedSize, 0x480000, 0x480000, 0);
     const frameCountAndName = concatenateBytes(Uint8Array.of(0, 1), new Uint8Array(32));
-    return buildBox(track.format, commonFields, sizeFields, frameCountAndName, encodeUint32s(0x18ffff));
+    return buildBox(
+      track.format,
+      commonFields,
+      sizeFields,
+      frameCountAndName,
+      encodeUint32s(0x18ffff),
+      ...(track.sampleEntryBoxes ?? []),
+    );
   }
   const soundFields = track.handlerType === 'soun' ? [0, 0, 0x20010, 0, 44_100 * FIXED_POINT_ONE] : [];
   return buildBox(track.format, commonFields, encodeUint32s(...soundFields));

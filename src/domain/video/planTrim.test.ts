@@ -1,3 +1,4 @@
+import { estimateByteCount, MUXER_RESERVED_BYTE_COUNT } from './encodeSettings';
 import { planTrim } from './planTrim';
 
 const SOURCE = {
@@ -7,7 +8,8 @@ const SOURCE = {
   frameRate: 59.94,
   videoBitrate: 12_000_000,
   hasAudio: true,
-  isHdr: false,
+  isH264: false,
+  byteCount: 15_200_000,
 };
 const RANGE = { startMs: 1000, endMs: 4000 };
 
@@ -44,4 +46,16 @@ it.each([
   ],
 ])('clamps the range %j', (range, expected) => {
   expect(planTrim(SOURCE, range)).toMatchObject(expected);
+});
+
+it.each([true, false])('plans half of a video below 85%% of its size (isH264 %s)', (isH264) => {
+  const settings = planTrim({ ...SOURCE, isH264 }, { startMs: 0, endMs: 5000 });
+  expect(estimateByteCount(settings) - MUXER_RESERVED_BYTE_COUNT).toBeLessThan(SOURCE.byteCount * 0.85);
+});
+
+it('keeps the bitrates of an H.264 source that loses little of its length', () => {
+  expect(planTrim({ ...SOURCE, isH264: true }, { startMs: 0, endMs: 9500 })).toMatchObject({
+    videoBitrate: 12_000_000,
+    audioBitrate: 160_000,
+  });
 });

@@ -4,6 +4,7 @@ import {
   buildSmallMp4,
   createAudioTrack,
   createVideoTrack,
+  encodeLatin1,
   encodeUint32s,
 } from '@test/support/mp4Builder';
 import { createVideoBytes } from '@test/support/videoFixtures';
@@ -44,6 +45,24 @@ it.each([
   [[{ handlerType: 'meta', format: 'mebx', byteCount: 100, fillByte: 1 }], { hasLocationTrack: false }],
 ])('reports the kinds of the tracks %j', (tracks, expected) => {
   expect(readStructure(buildSmallMp4({ tracks }))).toMatchObject(expected);
+});
+
+it.each([
+  ['avc1', true],
+  ['hvc1', false],
+])('reads the sample entry %s as isH264 %s', (format, isH264) => {
+  const tracks = [{ ...createVideoTrack(100), format }];
+  expect(readStructure(buildSmallMp4({ tracks })).isH264).toBe(isH264);
+});
+
+it.each([
+  ['BT.709', false, 1],
+  ['PQ', true, 16],
+  ['HLG', true, 18],
+])('reads the %s transfer function as isHdr %s', (_name, isHdr, transferCode) => {
+  const color = buildBox('colr', encodeLatin1('nclx'), Uint8Array.of(0, 9, 0, transferCode, 0, 9, 0));
+  const tracks = [{ ...createVideoTrack(100), sampleEntryBoxes: [color] }];
+  expect(readStructure(buildSmallMp4({ tracks })).isHdr).toBe(isHdr);
 });
 
 it('takes the duration from an edit list', () => {

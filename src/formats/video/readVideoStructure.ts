@@ -2,6 +2,7 @@ import type { FileHandle } from '@/domain/device/storage';
 import type { Size } from '@/domain/geometry';
 import type { VideoInfo } from '@/domain/media';
 
+import { isHdrTransfer } from '../image/storedImage';
 import {
   assertIntact,
   findBox,
@@ -15,13 +16,14 @@ import { readVideoContainer, type VideoContainer } from './videoContainer';
 import { isAudioTrack, isMediaTrack, isVideoTrack, readTimescale, type Track } from './videoTracks';
 
 const VISUAL_ENTRY_FIELDS_LENGTH = 78;
-const PQ_AND_HLG_TRANSFER_CODES = [16, 18];
+const H264_ENTRY_TYPES = ['avc1', 'avc3'];
 /** Sample entries of GoPro, Google, DJI and Sony telemetry, and Apple's timed location key. */
 const TELEMETRY_PATTERN = /gpmd|camm|djmd|rtmd|location/;
 
 /** Without a video track, the size, frame rate and bitrate are 0. */
 export interface VideoStructure extends VideoInfo {
   hasVideo: boolean;
+  isH264: boolean;
   /** The duration of the picture alone; the sound may run longer. */
   videoDurationMs: number;
   /** The file has timed telemetry that can hold a GPS route. */
@@ -50,7 +52,7 @@ function readDisplaySize(track: Track, sampleEntry: IsoBox): Size {
 
 function hasHdrTransfer(sampleEntry: IsoBox): boolean {
   const color = findBox(sampleEntry.payload.subarray(VISUAL_ENTRY_FIELDS_LENGTH), 'colr');
-  return color !== undefined && PQ_AND_HLG_TRANSFER_CODES.includes(readUint(color.payload, 6, 2));
+  return color !== undefined && isHdrTransfer(readUint(color.payload, 6, 2));
 }
 
 function readPictureInfo(track: Track): PictureInfo {
@@ -110,6 +112,7 @@ export function readVideoStructure(handle: FileHandle): VideoStructure {
     durationMs: Math.max(0, ...mediaTracks.map((track) => getTrackDurationMs(track, container))),
     videoDurationMs: videoTrack ? getTrackDurationMs(videoTrack, container) : 0,
     hasVideo: videoTrack !== undefined,
+    isH264: H264_ENTRY_TYPES.includes(videoTrack?.sampleEntries[0]?.type ?? ''),
     hasAudio: mediaTracks.some(isAudioTrack),
     hasLocationTrack: hasLocationTrack(container),
   };

@@ -20,7 +20,7 @@ async function createJob(codecOptions: FakeVideoCodecOptions = {}, fixture: Vide
   await files.writeBytes(uri, bytes);
   const input: VideoInput = {
     ...(await videoCodec.readInfo(uri)),
-    ...{ kind: 'video', format: 'mp4', id: 'input', uri, name: 'input.mp4', thumbnailUri: '' },
+    ...{ kind: 'video', format: 'mp4', id: 'input', uri, name: 'input.mp4', thumbnailUri: '', isH264: true },
     byteCount: bytes.length,
   };
   const controller = new AbortController();
