@@ -11,10 +11,12 @@ import {
 } from '@test/support/containerFixtures';
 import { createPhotoBytes } from '@test/support/imageFixtures';
 
+import { writeIfds } from './image/ifd';
 import { readMetadata } from './readMetadata';
 import { stripMetadata } from './stripMetadata';
 
 const SIZE = { width: 48, height: 32 };
+const GPS_IFD_TAG = 34853;
 const EMPTY_GROUPS = { location: [], camera: [], date: [], other: [] };
 
 describe.each(['jpeg', 'png', 'webp', 'avif'] as const)('%s', (format) => {
@@ -52,6 +54,17 @@ describe.each(['jpeg', 'png', 'webp', 'avif', 'tiff'] as const)('%s', (format) =
 
 it('does not list the second page of a TIFF as a thumbnail', async () => {
   expect(readMetadata(stripMetadata(await createMultiFrameBytes('tiff'))).groups).toEqual(EMPTY_GROUPS);
+});
+
+it('lists a GPS version as a technical tag, not as a location', async () => {
+  const version = { tag: 0, type: 1, value: Uint8Array.of(2, 3, 0, 0) };
+  const exif = writeIfds([{ entries: [], children: [{ tag: GPS_IFD_TAG, entries: [version] }] }], false);
+  const jpeg = await createPhotoBytes({ ...SIZE, format: 'jpeg' });
+  const { groups, technicalTags } = readMetadata(
+    insertJpegSegment(jpeg, 0xe1, joinParts('Exif\0\0', ...exif)),
+  );
+  expect(technicalTags).toContainEqual({ name: 'GPSVersionID', value: '2.3.0.0' });
+  expect(groups.location).toEqual([]);
 });
 
 it('reports a zeroed position as redacted', async () => {

@@ -14,7 +14,7 @@ const CAPTURE_DATE_TAG_NAMES = ['DateTimeOriginal', 'DateTimeDigitized', 'DateCr
 const DATE_TIME_PATTERN =
   /^([12]\d{3})[:-](0[1-9]|1[0-2])[:-](0[1-9]|[12]\d|3[01])[ T]([0-2]\d:[0-5]\d)(:[0-5]\d)?/;
 /** What exifreader makes of zeroed rationals and strings. */
-const ZEROED_VALUE_PATTERN = /NaN|^Unknown$|^[0:. m]*$/;
+const ZEROED_VALUE_PATTERN = /NaN|^[0:. m]*$/;
 
 function findValue(tags: MetadataTag[], name: string): string | undefined {
   return tags.find((tag) => tag.name === name && tag.value)?.value;

@@ -1,12 +1,15 @@
 import { createTestDevice } from '@test/device/createTestDevice';
+import { createFakeImageCodec } from '@test/device/fakeImageCodec';
 import {
   createBox,
   createMultiFrameBytes,
   findText,
   insertGifComment,
+  insertJpegSegment,
   joinParts,
 } from '@test/support/containerFixtures';
 import { createPhotoBytes, readPixels } from '@test/support/imageFixtures';
+import { buildBox, encodeUint32s } from '@test/support/mp4Builder';
 import { openTool, pressControl, saveOutput, saveOutputs, waitForOutput } from '@test/support/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
@@ -59,11 +62,35 @@ it('warns that a motion photo becomes a still', async () => {
   expect(await screen.findByTestId('removal-warning')).toHaveTextContent(/still picture/);
 });
 
+it('warns that a photo with a gain map loses its HDR', async () => {
+  const { name, bytes } = await createPhoto();
+  const gainMap = insertJpegSegment(bytes, 0xe2, 'urn:iso:std:iso:ts:21496:-1\0');
+  await openTool('remove-exif', [{ name, bytes: joinParts(bytes, gainMap) }]);
+  expect(await screen.findByTestId('removal-warning')).toHaveTextContent(/loses its extra HDR/);
+});
+
+it('warns once that an animated AVIF becomes a still', async () => {
+  const threeSampleSizes = buildBox('stsz', encodeUint32s(0, 1, 3));
+  const movie = ['stbl', 'minf', 'mdia', 'trak', 'moov'].reduce(
+    (child, type) => buildBox(type, child),
+    threeSampleSizes,
+  );
+  const bytes = joinParts((await createPhoto({ format: 'avif' })).bytes, movie);
+  // libheif refuses the incomplete track.
+  const device = await createTestDevice();
+  device.imageCodec = createFakeImageCodec(device.files);
+  await openTool('remove-exif', [{ name: 'a.avif', bytes }], device);
+  await waitForOutput();
+  expect(screen.getByTestId('removal-warning')).toHaveTextContent(
+    'The copy is a still picture, without the motion.',
+  );
+});
+
 it('keeps a GIF animated, without a first-frame warning', async () => {
   const gif = insertGifComment(await createMultiFrameBytes('gif'), 'Fixtureville');
   const { bytes } = await saveOutput(await openTool('remove-exif', [{ name: 'a.gif', bytes: gif }]));
   expect([(await sharp(bytes).metadata()).pages, findText(bytes, 'Fixtureville')]).toEqual([3, -1]);
-  expect(screen.queryByText(/Only the first is used/)).toBeNull();
+  expect(screen.queryByText(/Only the first frame/)).toBeNull();
 });
 
 it('reports a photo without metadata', async () => {

@@ -1,11 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-import type { ImageInput } from '@/domain/media';
-import { readImageHeader } from '@/formats/readImageHeader';
 import { stripMetadata } from '@/formats/stripMetadata';
 import { removeMetadata } from '@/tools/remove-exif/removeMetadata';
-import { toUri } from '@test/device/nodeFileStore';
+import { createTestDevice } from '@test/device/createTestDevice';
+import { createFakeImageCodec } from '@test/device/fakeImageCodec';
 import { createServiceHarness } from '@test/support/serviceHarness';
 
 import { corpusImages } from './manifest';
@@ -20,16 +19,17 @@ const PRIVATE_TAGS = [
   '-EmbeddedVideoFile',
 ];
 
-describe.each(corpusImages)('Remove EXIF on $path', ({ absolutePath }) => {
+describe.each(corpusImages)('Remove EXIF on $path', ({ path, absolutePath, format }) => {
   let inputBytes: Uint8Array;
   let outputBytes: Uint8Array;
 
   beforeAll(async () => {
-    const { runStep } = await createServiceHarness();
+    const device = await createTestDevice();
+    // The prebuilt libvips of sharp decodes only 8-bit AVIF. Remove EXIF itself decodes nothing.
+    if (path.includes('10-bit') && format === 'avif') device.imageCodec = createFakeImageCodec(device.files);
+    const { importImage, runStep } = await createServiceHarness(device);
     inputBytes = new Uint8Array(readFileSync(absolutePath));
-    // The import is bypassed: it decodes, and sharp has no decoder for 10-bit AVIF.
-    const uri = toUri(absolutePath);
-    const input = { ...readImageHeader(inputBytes), uri, decodableUri: uri } as ImageInput;
+    const input = await importImage(inputBytes);
     outputBytes = (await runStep((context) => removeMetadata(context, input))).bytes;
   });
 

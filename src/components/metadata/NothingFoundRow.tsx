@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CardRow } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
-import type { MetadataReport } from '@/domain/metadata';
 import { useDevice } from '@/providers/ServicesProvider';
 import { colors } from '@/theme/tokens';
 
-/** For a `report` without tags. It mentions the location only when the picker cannot have redacted one. */
-export function NothingFoundRow({ report }: { report: MetadataReport }): ReactElement {
+/** For a file without tags. It mentions the location only when the picker cannot have redacted one. */
+export function NothingFoundRow({ isLocationRedacted }: { isLocationRedacted: boolean }): ReactElement {
   const { t } = useTranslation('metadata');
-  const mayBeRedacted = useDevice().picker.redactsLocation || report.isLocationRedacted;
+  const mayBeRedacted = useDevice().picker.redactsLocation || isLocationRedacted;
   return (
     <CardRow
       testID="nothing-found"

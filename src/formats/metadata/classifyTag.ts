@@ -23,6 +23,8 @@ const TECHNICAL_TAG_NAMES = [
   ...['T4Options', 'T6Options', 'CompressedBitsPerPixel', 'InteroperabilityIndex', 'InteroperabilityVersion'],
   ...['PhotometricInterpretation', 'ColorSpace', 'ComponentsConfiguration', 'WhitePoint', 'Gamma', 'InkSet'],
   ...['PrimaryChromaticities', 'TransferFunction', 'ReferenceBlackWhite'],
+  // Cameras without a receiver write it too, so it is no evidence of a location.
+  'GPSVersionID',
   ...['YCbCrCoefficients', 'YCbCrSubSampling', 'YCbCrPositioning'],
 ];
 

@@ -38,8 +38,10 @@ export function formatValue(value: string): string {
 
 function describeTag(tag: unknown): string {
   if (Array.isArray(tag)) return tag.map(describeTag).join(', ');
-  const hasDescription = typeof tag === 'object' && tag !== null && 'description' in tag;
-  return hasDescription ? String(tag.description ?? '') : '';
+  if (typeof tag !== 'object' || tag === null || !('description' in tag)) return '';
+  // exifreader has no description for some valid values, such as GPSVersionID 2.3.0.0.
+  if (tag.description === 'Unknown' && 'value' in tag) return [tag.value].flat().join('.');
+  return String(tag.description ?? '');
 }
 
 /** Flattens one of exifreader's groups, such as `exif` or `xmp`. */

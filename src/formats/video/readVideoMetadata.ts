@@ -1,5 +1,6 @@
 import type { FileHandle } from '@/domain/device/storage';
 
+import { parseXmpCoordinate } from '../metadata/parseXmpCoordinate';
 import { getTimeFieldLength, readBoxes, readUint, requireBox, type IsoBox } from './isoBoxes';
 import { hasLocationTrack } from './readVideoStructure';
 import { loadFileBox, readVideoContainer, type VideoContainer } from './videoContainer';
@@ -55,12 +56,6 @@ function parseIso6709(text: string): number[] {
   return /^([+-]\d+(?:\.\d+)?)([+-]\d+(?:\.\d+)?)/.exec(text)?.slice(1).map(Number) ?? [];
 }
 
-/** Returns degrees, for example from `48,51.504N` or `48,51,30N`. */
-function parseXmpCoordinate(text: string): number {
-  const [degrees = NaN, minutes = 0, seconds = 0] = text.split(',').map(parseFloat);
-  return (/[SW]$/.test(text) ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
-}
-
 function findValue(tags: VideoTag[], namePattern: RegExp): string | null {
   return tags.find(({ name, value }) => value !== null && namePattern.test(name))?.value ?? null;
 }
@@ -68,7 +63,7 @@ function findValue(tags: VideoTag[], namePattern: RegExp): string | null {
 function findLocation(tags: VideoTag[]): VideoLocation {
   const locations = [
     ...tags.filter(({ name }) => ISO_6709_NAME.test(name)).map(({ value }) => parseIso6709(value ?? '')),
-    [XMP_LATITUDE_NAME, XMP_LONGITUDE_NAME].map((name) => parseXmpCoordinate(findValue(tags, name) ?? '')),
+    [XMP_LATITUDE_NAME, XMP_LONGITUDE_NAME].map((name) => parseXmpCoordinate(findValue(tags, name))),
   ]
     .map(([latitude = NaN, longitude = NaN]) => ({ latitude, longitude }))
     .filter(({ latitude, longitude }) => Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180);

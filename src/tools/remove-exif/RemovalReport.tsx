@@ -57,11 +57,12 @@ interface RemovalReportProps {
 export function RemovalReport({ input, inputReport, output }: RemovalReportProps): ReactElement {
   const { t } = useTranslation(['metadata', 'common']);
   const details = output?.details;
+  const losesFrames = details !== undefined && details.outputFrameCount < input.frameCount;
   const warnings = [
     inputReport.hasGainMap && t('remove.hdrLost'),
     inputReport.hasMotionVideo && t('remove.motionLost'),
     details?.isReencoded && output && t('remove.reencoded', { format: FORMAT_TRAITS[output.format].label }),
-    details && details.outputFrameCount < input.frameCount && t('common:input.firstFrame'),
+    losesFrames && !inputReport.hasMotionVideo && t('common:input.firstFrame', { names: input.name }),
   ].filter(Boolean);
 
   return (
@@ -74,7 +75,7 @@ export function RemovalReport({ input, inputReport, output }: RemovalReportProps
         <TagGroupList title={t(output ? 'remove.foundAndRemoved' : 'remove.found')} report={inputReport} />
       ) : (
         <Card>
-          <NothingFoundRow report={inputReport} />
+          <NothingFoundRow isLocationRedacted={inputReport.isLocationRedacted} />
         </Card>
       )}
       {details && <KeptCard {...details} />}

@@ -1,8 +1,11 @@
 import { createTestDevice } from '@test/device/createTestDevice';
+import { createMemoryFileHandle } from '@test/support/memoryFileHandle';
 import { buildSmallMp4, createVideoTrack } from '@test/support/mp4Builder';
 import { openTool, pressControl, saveOutput } from '@test/support/renderApp';
 import { createVideoBytes } from '@test/support/videoFixtures';
 import { screen } from '@testing-library/react-native';
+
+import { stripVideoMetadata } from '@/formats/video/stripVideoMetadata';
 
 const locatedClip = { name: 'clip.mp4', bytes: createVideoBytes({ hasGps: true }) };
 
@@ -24,6 +27,20 @@ it('does not call the original free of a location when the picker may have hidde
   device.picker.redactsLocation = true;
   await openTool('remove-video-metadata', [{ name: 'clip.mp4', bytes: createVideoBytes() }], device);
   expect(await screen.findByTestId('location-redacted')).toBeOnTheScreen();
+});
+
+it('never claims on Android that a video without tags has no location', async () => {
+  const handle = createMemoryFileHandle(buildSmallMp4());
+  stripVideoMetadata(handle);
+  const device = await createTestDevice();
+  device.picker.redactsLocation = true;
+  await openTool(
+    'remove-video-metadata',
+    [{ name: 'a.mp4', bytes: handle.read(0, handle.getSize()) }],
+    device,
+  );
+  await screen.findByTestId('nothing-found');
+  expect(screen.queryByText(/no location/i)).toBeNull();
 });
 
 it('transcodes a video with a GPS telemetry track', async () => {

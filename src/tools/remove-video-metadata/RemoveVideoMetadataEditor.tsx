@@ -1,9 +1,12 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countTags } from '@/components/metadata/countTags';
+import { NothingFoundRow } from '@/components/metadata/NothingFoundRow';
 import { TagGroupList } from '@/components/metadata/TagGroupList';
 import { ToolLayout } from '@/components/tool/ToolLayout';
-import { Note, Notice } from '@/components/ui/Notice';
+import { Card } from '@/components/ui/Card';
+import { Note } from '@/components/ui/Notice';
 import { VideoPreview } from '@/components/video/VideoPreview';
 import { readVideoMetadata, type VideoMetadata } from '@/formats/video/readVideoMetadata';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
@@ -22,7 +25,7 @@ function Findings({ metadata, isRemoved }: { metadata: VideoMetadata; isRemoved:
     routeTrack: t('location.routeTrack'),
     binaryData: t('location.binaryData'),
   });
-  const hasTags = Object.values(report.groups).some((tags) => tags.length > 0);
+  const hasTags = countTags(report) > 0;
   const hasLocation = report.groups.location.length > 0;
   const mayBeRedacted = metadata.location.status === 'zeroed' || picker.redactsLocation;
   return (
@@ -30,12 +33,9 @@ function Findings({ metadata, isRemoved }: { metadata: VideoMetadata; isRemoved:
       {hasTags ? (
         <TagGroupList title={t(isRemoved ? 'location.removed' : 'location.found')} report={report} />
       ) : (
-        <Notice
-          tone="success"
-          testID="no-metadata"
-          title={t('location.cleanTitle')}
-          message={t('location.cleanMessage')}
-        />
+        <Card>
+          <NothingFoundRow isLocationRedacted={mayBeRedacted} />
+        </Card>
       )}
       {!hasLocation && mayBeRedacted && <Note testID="location-redacted" message={t('location.redacted')} />}
       {!hasLocation && !mayBeRedacted && hasTags && <Note message={t('location.absent')} />}

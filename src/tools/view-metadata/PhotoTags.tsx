@@ -21,7 +21,7 @@ export function PhotoTags({ report, fileTags }: PhotoTagsProps): ReactElement {
     <>
       <HiddenLocationNotice report={report} />
       <TagGroupList report={report}>
-        {countTags(report) === 0 && <NothingFoundRow report={report} />}
+        {countTags(report) === 0 && <NothingFoundRow isLocationRedacted={report.isLocationRedacted} />}
         <TagGroupRow
           icon="document"
           title={t('info.file')}
