@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 
-import { getErrorCode } from '@test/support/containerFixtures';
 import { createPhotoBytes, readPixels } from '@test/support/imageFixtures';
 
 import { decodeTiff } from './decodeTiff';
@@ -10,6 +9,7 @@ import { STRIP_TAGS, TIFF_TAG } from './image/tiff';
 
 const SIZE = { width: 45, height: 37 };
 const LZW = { compression: 'lzw' };
+const { signal } = new AbortController();
 
 type Encode = (image: sharp.Sharp) => sharp.Sharp;
 
@@ -49,7 +49,7 @@ it.each<[string, Encode]>([
   const bytes = new Uint8Array(await encode(sharp(photo)).toBuffer());
   const expected = await readPixels(bytes);
 
-  const { data } = decodeTiff(bytes);
+  const { data } = await decodeTiff(bytes, signal);
 
   const totalDifference = data.reduce(
     (sum, value, index) => sum + Math.abs(value - (expected.data[index] ?? NaN)),
@@ -59,26 +59,27 @@ it.each<[string, Encode]>([
 });
 
 it('does not apply the stored orientation', async () => {
-  expect(decodeTiff(await createPhotoBytes({ ...SIZE, format: 'tiff', orientation: 6 }))).toMatchObject(SIZE);
+  const bytes = await createPhotoBytes({ ...SIZE, format: 'tiff', orientation: 6 });
+  expect(await decodeTiff(bytes, signal)).toMatchObject(SIZE);
 });
 
-it('converts 16-bit associated alpha to straight alpha', () => {
+it('converts 16-bit associated alpha to straight alpha', async () => {
   const bytes = createOnePixelTiff([0x80, 0x80, 0x20, 0x20, 0, 0, 0x80, 0x80], {
     [TIFF_TAG.bitsPerSample]: [16, 16, 16, 16],
     [TIFF_TAG.extraSamples]: [1],
   });
-  expect([...decodeTiff(bytes).data]).toEqual([255, 64, 0, 128]);
+  expect([...(await decodeTiff(bytes, signal)).data]).toEqual([255, 64, 0, 128]);
 });
 
-it('does not take an unspecified extra sample for alpha', () => {
+it('does not take an unspecified extra sample for alpha', async () => {
   const bytes = createOnePixelTiff([10, 20, 30, 0], { [TIFF_TAG.extraSamples]: [0] });
-  expect([...decodeTiff(bytes).data]).toEqual([10, 20, 30, 255]);
+  expect([...(await decodeTiff(bytes, signal)).data]).toEqual([10, 20, 30, 255]);
 });
 
 it('refuses CMYK with a color profile', async () => {
   const photo = sharp(Buffer.from(await createPhotoBytes({ ...SIZE, format: 'png' })));
   const bytes = new Uint8Array(await photo.withIccProfile('cmyk').toColorspace('cmyk').tiff(LZW).toBuffer());
-  expect(getErrorCode(() => decodeTiff(bytes))).toBe('unsupported-format');
+  await expect(decodeTiff(bytes, signal)).rejects.toMatchObject({ code: 'unsupported-format' });
 });
 
 it.each([
@@ -86,16 +87,27 @@ it.each([
   ['separate planes', { [TIFF_TAG.planarConfiguration]: [2] }],
   ['floating-point samples', { [TIFF_TAG.sampleFormat]: [3, 3, 3, 3] }],
   ['CIELAB', { [TIFF_TAG.photometricInterpretation]: [8] }],
-])('refuses %s', (_variant, fields) => {
-  expect(getErrorCode(() => decodeTiff(createOnePixelTiff([1, 2, 3, 4], fields)))).toBe('unsupported-format');
+])('refuses %s', async (_variant, fields) => {
+  await expect(decodeTiff(createOnePixelTiff([1, 2, 3, 4], fields), signal)).rejects.toMatchObject({
+    code: 'unsupported-format',
+  });
 });
 
-it('refuses an LZW code that is not in the table', () => {
+it('refuses an LZW code that is not in the table', async () => {
   const clearCodeThenCode300 = [0x80, 0x4b, 0x00];
   const bytes = createOnePixelTiff(clearCodeThenCode300, { [TIFF_TAG.compression]: [5] });
-  expect(getErrorCode(() => decodeTiff(bytes))).toBe('file-damaged');
+  await expect(decodeTiff(bytes, signal)).rejects.toMatchObject({ code: 'file-damaged' });
 });
 
-it('refuses a strip that is shorter than its rows', () => {
-  expect(getErrorCode(() => decodeTiff(createOnePixelTiff([1, 2], {})))).toBe('file-damaged');
+it('refuses a strip that is shorter than its rows', async () => {
+  await expect(decodeTiff(createOnePixelTiff([1, 2], {}), signal)).rejects.toMatchObject({
+    code: 'file-damaged',
+  });
+});
+
+it('stops when it is aborted during the decode', async () => {
+  const controller = new AbortController();
+  const pixels = decodeTiff(await createPhotoBytes({ ...SIZE, format: 'tiff' }), controller.signal);
+  controller.abort();
+  await expect(pixels).rejects.toMatchObject({ code: 'cancelled' });
 });

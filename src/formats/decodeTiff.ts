@@ -6,11 +6,12 @@ import { assertInputSize } from '@/domain/limits';
 import type { PixelBuffer } from '@/domain/media';
 
 import { concatBytes, createDamagedError, encodeAscii } from './image/bytes';
-import { convertToSrgb } from './image/convertToSrgb';
+import { createSrgbConverter } from './image/createSrgbConverter';
 import { decompressTiffLzw } from './image/decompressTiffLzw';
 import { findEntry, readNumber, readNumbers, type Ifd } from './image/ifd';
 import { readTiffHeader, readTiffPages, STRIP_TAGS, TIFF_TAG } from './image/tiff';
 import { readTiffPixelFormat } from './image/tiffPixelFormat';
+import { createTimeSlicer } from './timeSlicer';
 
 const NO_COMPRESSION = 1;
 const LZW_COMPRESSION = 5;
@@ -77,9 +78,10 @@ function readBlockSize(ifd: Ifd, { width, height }: Size): Size {
 
 /**
  * Decodes the first page to sRGB with straight alpha, without applying its orientation. Throws
- * `unsupported-format` for variants that it cannot decode correctly. It loops over every pixel.
+ * `unsupported-format` for variants that it cannot decode correctly. It loops over every pixel, so it
+ * yields to the event loop between rows, and throws `cancelled` after an abort.
  */
-export function decodeTiff(bytes: Uint8Array): PixelBuffer {
+export async function decodeTiff(bytes: Uint8Array, signal: AbortSignal): Promise<PixelBuffer> {
   const { width, height } = readTiffHeader(bytes);
   const [{ ifd, pixelData }] = readTiffPages(bytes);
   const { bitsPerSample, samplesPerPixel, writePixel } = readTiffPixelFormat(ifd);
@@ -96,8 +98,11 @@ export function decodeTiff(bytes: Uint8Array): PixelBuffer {
   const isLzw = storedCompression === LZW_COMPRESSION;
   const compression = isLzw ? NO_COMPRESSION : storedCompression;
   const rowLength = Math.ceil((blockSize.width * samplesPerPixel * bitsPerSample) / 8);
+  const profile = findEntry(ifd, TIFF_TAG.iccProfile);
+  const convertToSrgb = profile && createSrgbConverter(profile.value);
+  const yieldIfDue = createTimeSlicer(signal);
   const rgba = new Uint8ClampedArray(width * height * 4);
-  pixelData.blocks.slice(0, blockCount).forEach((storedBlock, blockIndex) => {
+  for (const [blockIndex, storedBlock] of pixelData.blocks.slice(0, blockCount).entries()) {
     const left = (blockIndex % columnCount) * blockSize.width;
     const top = Math.floor(blockIndex / columnCount) * blockSize.height;
     const visibleWidth = Math.min(blockSize.width, width - left);
@@ -112,10 +117,9 @@ export function decodeTiff(bytes: Uint8Array): PixelBuffer {
       const rowOffset = ((top + y) * width + left) * 4;
       for (let x = 0; x < visibleWidth; x++)
         writePixel(samples, x * samplesPerPixel, rgba, rowOffset + x * 4);
+      convertToSrgb?.(rgba.subarray(rowOffset, rowOffset + visibleWidth * 4));
+      await yieldIfDue();
     }
-  });
-
-  const profile = findEntry(ifd, TIFF_TAG.iccProfile);
-  if (profile) convertToSrgb(rgba, profile.value);
+  }
   return { width, height, data: new Uint8Array(rgba.buffer) };
 }

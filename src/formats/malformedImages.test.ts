@@ -85,8 +85,12 @@ it.each(['lzw', 'deflate', 'packbits', 'jpeg'] as const)(
   async (compression) => {
     const photo = Buffer.from(await createPhotoBytes({ ...SIZE, format: 'png' }));
     const bytes = new Uint8Array(await sharp(photo).tiff({ compression }).toBuffer());
-    fc.assert(
-      fc.property(mutateBytes(bytes, 3), (mutated) => expectResultOrRefusal(() => decodeTiff(mutated))),
+    await fc.assert(
+      fc.asyncProperty(mutateBytes(bytes, 3), async (mutated) => {
+        await decodeTiff(mutated, new AbortController().signal).catch(({ code }) =>
+          expect(REFUSAL_CODES).toContain(code),
+        );
+      }),
       PARAMETERS,
     );
   },

@@ -37,7 +37,7 @@ async function decodeStoredPixels(
 ): Promise<PixelBuffer | null> {
   const { format, orientation, width, height } = header;
   if (format === 'tiff' && !device.imageCodec.canDecodeTiff) {
-    return (await import('@/formats/decodeTiff')).decodeTiff(bytes);
+    return (await import('@/formats/decodeTiff')).decodeTiff(bytes, signal);
   }
   if (orientation === 1 || (format !== 'png' && format !== 'webp')) return null;
 

@@ -46,7 +46,7 @@ it.each(images.filter(({ format }) => format === 'tiff'))('decodes $path as libv
     .ensureAlpha()
     .raw()
     .toBuffer();
-  const { data } = decodeTiff(readBytes(file));
+  const { data } = await decodeTiff(readBytes(file), new AbortController().signal);
   const totalDifference = data.reduce(
     (sum, value, index) => sum + Math.abs(value - (expected[index] ?? NaN)),
     0,

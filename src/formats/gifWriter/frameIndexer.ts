@@ -1,8 +1,8 @@
 import type { Size } from '@/domain/geometry';
 import type { PixelBuffer } from '@/domain/media';
 
+import type { YieldIfDue } from '../timeSlicer';
 import { MAX_COLOR_COUNT, type Color } from './palette';
-import type { YieldIfDue } from './timeSlicer';
 
 export const TRANSPARENT_INDEX = MAX_COLOR_COUNT;
 /** Marks a lookup table cell that is not computed yet, and a pixel that no frame has drawn yet. */

@@ -1,6 +1,6 @@
 import type { PixelBuffer } from '@/domain/media';
 
-import type { YieldIfDue } from './timeSlicer';
+import type { YieldIfDue } from '../timeSlicer';
 
 export type Color = [red: number, green: number, blue: number];
 

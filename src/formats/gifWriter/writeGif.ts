@@ -5,6 +5,7 @@ import type { Size } from '@/domain/geometry';
 import type { GifSourceKind } from '@/domain/gif/sizeEstimate';
 import type { PixelBuffer } from '@/domain/media';
 
+import { createTimeSlicer, type YieldIfDue } from '../timeSlicer';
 import {
   createFrameIndexer,
   MAX_UNCHANGED_SQUARED_DISTANCE,
@@ -12,7 +13,6 @@ import {
   type FrameIndexer,
 } from './frameIndexer';
 import { buildPalette, sampleColors, type Color } from './palette';
-import { createTimeSlicer, type YieldIfDue } from './timeSlicer';
 
 const PALETTE_SAMPLE_COUNT = 16_384;
 /** About one a second in the longest clip. */

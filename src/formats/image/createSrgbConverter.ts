@@ -83,8 +83,11 @@ function createGrayTables(profile: Uint8Array): [Float32Array, Float32Array, Flo
   return [zeros.map((_, index) => curve(Math.floor(index / 3) / 255)), zeros, zeros];
 }
 
-/** Converts `rgba` in place. Lookup-table profiles, which include all CMYK ones, throw `unsupported-format`. */
-export function convertToSrgb(rgba: Uint8ClampedArray, profile: Uint8Array): void {
+/**
+ * Returns a function that converts RGBA pixels in place. Lookup-table profiles, which include all CMYK
+ * ones, throw `unsupported-format`.
+ */
+export function createSrgbConverter(profile: Uint8Array): (rgba: Uint8ClampedArray) => void {
   const [redTable, greenTable, blueTable] = hasAscii(profile, 'GRAY', COLOR_SPACE_OFFSET)
     ? createGrayTables(profile)
     : [
@@ -96,17 +99,19 @@ export function convertToSrgb(rgba: Uint8ClampedArray, profile: Uint8Array): voi
     { length: ENCODING_STEP_COUNT + 1 },
     (_, step) => encodeSrgb(step / ENCODING_STEP_COUNT) * 255,
   );
-  for (let offset = 0; offset < rgba.length; offset += 4) {
-    const red = (rgba[offset] ?? 0) * 3;
-    const green = (rgba[offset + 1] ?? 0) * 3;
-    const blue = (rgba[offset + 2] ?? 0) * 3;
-    for (let channel = 0; channel < 3; channel++) {
-      const linear =
-        (redTable[red + channel] ?? 0) +
-        (greenTable[green + channel] ?? 0) +
-        (blueTable[blue + channel] ?? 0);
-      rgba[offset + channel] =
-        linear <= 0 ? 0 : (encodingTable[(linear * ENCODING_STEP_COUNT + 0.5) | 0] ?? 255);
+  return (rgba) => {
+    for (let offset = 0; offset < rgba.length; offset += 4) {
+      const red = (rgba[offset] ?? 0) * 3;
+      const green = (rgba[offset + 1] ?? 0) * 3;
+      const blue = (rgba[offset + 2] ?? 0) * 3;
+      for (let channel = 0; channel < 3; channel++) {
+        const linear =
+          (redTable[red + channel] ?? 0) +
+          (greenTable[green + channel] ?? 0) +
+          (blueTable[blue + channel] ?? 0);
+        rgba[offset + channel] =
+          linear <= 0 ? 0 : (encodingTable[(linear * ENCODING_STEP_COUNT + 0.5) | 0] ?? 255);
+      }
     }
-  }
+  };
 }
