@@ -31,6 +31,6 @@ export function detectSubject(
     }
     const mask = masksByInput.get(input);
     if (!mask || !containsSubject(mask)) return null;
-    return createSkiaImage(await readScenePixels(device, createMatteScene(photo, mask)));
+    return createSkiaImage(await readScenePixels(device, await createMatteScene(device, photo, mask)));
   });
 }

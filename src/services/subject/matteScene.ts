@@ -2,24 +2,26 @@ import {
   AlphaType,
   BlendMode,
   ColorType,
-  FilterMode,
-  MipmapMode,
   Skia,
   TileMode,
   type SkColorFilter,
   type SkImage,
   type SkPath,
-  type SkShader,
 } from '@shopify/react-native-skia';
 
+import type { Device } from '@/domain/device/Device';
 import type { SubjectMask } from '@/domain/device/recognition';
 import { AppError } from '@/domain/errors';
 import type { Size } from '@/domain/geometry';
+import type { PixelBuffer } from '@/domain/media';
 import { averageMaskBlocks, listEdgeBlocks } from '@/domain/subject/maskBlocks';
 
+import { createSkiaImage } from '../decodeImage';
 import { createBlendPaint } from '../drawing/blendPaint';
+import { readScenePixels } from '../drawing/rasterizeScene';
 import type { Scene } from '../drawing/scene';
-import { compileShader } from '../drawing/shaders';
+import { createImageShader, createRuntimeShader, type ShaderFactory } from '../effects/shaderScene';
+import { REFINEMENT_SHADER, SIDE_COLOR_SHADER } from './refinementShaders';
 
 /** A mask with cells smaller than this already follows the photo, down to single hairs. */
 const MIN_REFINED_CELL_PX = 1.5;
@@ -27,64 +29,14 @@ const MIN_REFINED_CELL_PX = 1.5;
 /** Removes the specks that a textured background leaves along a refined edge. */
 const SMOOTHING_SIGMA_PX = 1.5;
 
+interface ConfidenceRange {
+  minimum: number;
+  maximum: number;
+}
+
 /** Confidence outside these ranges becomes 0 or 1, so that no faint trace of the background remains. */
 const FINE_CONFIDENCE_RANGE = { minimum: 0.04, maximum: 0.96 };
 const COARSE_CONFIDENCE_RANGE = { minimum: 0.35, maximum: 0.75 };
-
-/**
- * Near the edge of a coarse mask, estimates the subject's and the background's color from the pixels that
- * are clearly on either side, and takes alpha from where the pixel's own color lies between the two.
- * Where the two are alike or textured, or the pixel is no blend of them, the mask decides.
- * Lengths are in mask cells.
- */
-const REFINEMENT_SHADER = `
-uniform shader mask;
-uniform shader blockMeans;
-uniform shader photo;
-uniform vec2 cellSize;
-uniform vec2 confidenceRange;
-
-const float MIN_RADIUS = 3.0;
-const float MAX_RADIUS = 8.0;
-const int SAMPLE_COUNT = 16;
-const float NOISE_VARIANCE = 0.005;
-const float GOLDEN_ANGLE = 2.39996;
-
-vec4 main(vec2 position) {
-  float alpha = smoothstep(confidenceRange.x, confidenceRange.y, mask.eval(position).a);
-  float edgeWeight = smoothstep(0.04, 0.12, 0.5 - abs(blockMeans.eval(position).a - 0.5));
-  if (edgeWeight > 0.0) {
-    vec3 color = photo.eval(position).rgb;
-    // The sums of the colors, and in alpha the sum of their squared lengths.
-    vec4 subject = vec4(0.0);
-    vec4 background = vec4(0.0);
-    vec2 weights = vec2(0.001);
-    for (int index = 0; index < SAMPLE_COUNT; index++) {
-      float angle = float(index) * GOLDEN_ANGLE;
-      float radius = mix(MIN_RADIUS, MAX_RADIUS, float(index) / float(SAMPLE_COUNT));
-      vec2 samplePosition = position + cellSize * radius * vec2(cos(angle), sin(angle));
-      vec3 sampleColor = photo.eval(samplePosition).rgb;
-      float mean = blockMeans.eval(samplePosition).a;
-      vec2 sides = smoothstep(0.88, 0.96, vec2(mean, 1.0 - mean));
-      vec4 moments = vec4(sampleColor, dot(sampleColor, sampleColor));
-      subject += sides.x * moments;
-      background += sides.y * moments;
-      weights += sides;
-    }
-    subject /= weights.x;
-    background /= weights.y;
-    vec3 axis = subject.rgb - background.rgb;
-    float contrast = max(length(axis), 0.001);
-    float variance = subject.a - dot(subject.rgb, subject.rgb) + background.a - dot(background.rgb, background.rgb);
-    float fraction = clamp(dot(color - background.rgb, axis) / (contrast * contrast), 0.0, 1.0);
-
-    float support = smoothstep(0.5, 1.5, min(weights.x, weights.y));
-    float separation = smoothstep(1.5, 3.5, contrast / sqrt(max(variance, 0.0) + NOISE_VARIANCE));
-    float fit = 1.0 - smoothstep(0.22, 0.36, distance(color, background.rgb + fraction * axis) / contrast);
-    alpha = mix(alpha, smoothstep(0.3, 0.85, fraction), edgeWeight * support * separation * fit);
-  }
-  return vec4(0.0, 0.0, 0.0, alpha);
-}`;
 
 function createMaskImage({ width, height, data }: SubjectMask): SkImage {
   const skiaData = Skia.Data.fromBytes(data);
@@ -95,12 +47,15 @@ function createMaskImage({ width, height, data }: SubjectMask): SkImage {
   return image;
 }
 
-function createStretchedShader(image: SkImage, size: Size): SkShader {
-  const matrix = Skia.Matrix().scale(size.width / image.width(), size.height / image.height());
-  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, matrix);
+function createMaskShader(mask: SubjectMask, size: Size): ShaderFactory {
+  return (disposeLater) => createImageShader(disposeLater(createMaskImage(mask)), size)(disposeLater);
 }
 
-function createLevelsFilter({ minimum, maximum }: typeof FINE_CONFIDENCE_RANGE): SkColorFilter {
+function createPixelShader(pixels: PixelBuffer, size: Size): ShaderFactory {
+  return (disposeLater) => createImageShader(disposeLater(createSkiaImage(pixels)), size)(disposeLater);
+}
+
+function createLevelsFilter({ minimum, maximum }: ConfidenceRange): SkColorFilter {
   const gain = 1 / (maximum - minimum);
   return Skia.ColorFilter.MakeMatrix([...Array<number>(18).fill(0), gain, -minimum * gain]);
 }
@@ -114,41 +69,80 @@ function createEdgePath(blocks: SubjectMask, size: Size): SkPath {
   return builder.detach();
 }
 
-/** Draws `mask` as alpha at the size of the reduced `photo`, with its edges moved onto those of the photo. */
-export function createMatteScene(photo: SkImage, mask: SubjectMask): Scene {
-  const size = { width: photo.width(), height: photo.height() };
-  const cellSize = [size.width / mask.width, size.height / mask.height];
-  const isCoarse = Math.max(...cellSize) >= MIN_REFINED_CELL_PX;
-  const range = isCoarse ? COARSE_CONFIDENCE_RANGE : FINE_CONFIDENCE_RANGE;
+function createEdgeScene(createShader: ShaderFactory, blocks: SubjectMask, size: Size): Scene {
   return {
     size,
     draw(canvas, disposeLater) {
-      const stretchImage = (image: SkImage) => disposeLater(createStretchedShader(image, size));
-      const maskShader = stretchImage(disposeLater(createMaskImage(mask)));
-      const levels = disposeLater(createLevelsFilter(range));
-      const maskPaint = disposeLater(Skia.Paint());
-      maskPaint.setShader(maskShader);
-      maskPaint.setColorFilter(levels);
-      if (!isCoarse) return canvas.drawPaint(maskPaint);
+      const paint = disposeLater(createBlendPaint(BlendMode.Src));
+      paint.setShader(createShader(disposeLater));
+      // The shaders run on the CPU, so they cover only the blocks along the edge.
+      canvas.drawPath(disposeLater(createEdgePath(blocks, size)), paint);
+    },
+  };
+}
 
-      const blocks = averageMaskBlocks(mask);
-      const children = [maskShader, stretchImage(disposeLater(createMaskImage(blocks))), stretchImage(photo)];
-      const uniforms = [...cellSize, range.minimum, range.maximum];
-      const edgePaint = disposeLater(createBlendPaint(BlendMode.Src));
-      edgePaint.setShader(
-        disposeLater(compileShader(REFINEMENT_SHADER).makeShaderWithChildren(uniforms, children)),
-      );
+function createMaskScene(mask: SubjectMask, size: Size, range: ConfidenceRange): Scene {
+  return {
+    size,
+    draw(canvas, disposeLater) {
+      const paint = disposeLater(Skia.Paint());
+      paint.setShader(createMaskShader(mask, size)(disposeLater));
+      paint.setColorFilter(disposeLater(createLevelsFilter(range)));
+      canvas.drawPaint(paint);
+    },
+  };
+}
 
+/** The colors on each side of the edge change slowly, so they are estimated once a mask cell, not once a pixel. */
+async function estimateSideColors(
+  device: Device,
+  photo: SkImage,
+  mask: SubjectMask,
+  blocks: SubjectMask,
+  side: 'subject' | 'background',
+): Promise<PixelBuffer> {
+  const size = { width: mask.width, height: mask.height };
+  const createShader = createRuntimeShader(
+    SIDE_COLOR_SHADER,
+    [side === 'subject' ? 1 : 0],
+    [createMaskShader(blocks, size), createImageShader(photo, size)],
+  );
+  return readScenePixels(device, createEdgeScene(createShader, blocks, size));
+}
+
+/** Returns a scene that draws `mask` as alpha at the size of the reduced `photo`, with its edges moved onto those of the photo. */
+export async function createMatteScene(device: Device, photo: SkImage, mask: SubjectMask): Promise<Scene> {
+  const size = { width: photo.width(), height: photo.height() };
+  const cellSide = Math.max(size.width / mask.width, size.height / mask.height);
+  if (cellSide < MIN_REFINED_CELL_PX) return createMaskScene(mask, size, FINE_CONFIDENCE_RANGE);
+
+  const blocks = averageMaskBlocks(mask);
+  const sideColors = [
+    await estimateSideColors(device, photo, mask, blocks, 'subject'),
+    await estimateSideColors(device, photo, mask, blocks, 'background'),
+  ];
+  const createRefinementShader = createRuntimeShader(
+    REFINEMENT_SHADER,
+    [COARSE_CONFIDENCE_RANGE.minimum, COARSE_CONFIDENCE_RANGE.maximum],
+    [
+      createMaskShader(mask, size),
+      createImageShader(photo, size),
+      ...sideColors.map((colors) => createPixelShader(colors, size)),
+    ],
+  );
+  return {
+    size,
+    draw(canvas, disposeLater) {
       const blur = disposeLater(
         Skia.ImageFilter.MakeBlur(SMOOTHING_SIGMA_PX, SMOOTHING_SIGMA_PX, TileMode.Decal, null),
       );
+      const levels = disposeLater(createLevelsFilter(COARSE_CONFIDENCE_RANGE));
       const smoothingPaint = disposeLater(Skia.Paint());
       smoothingPaint.setImageFilter(disposeLater(Skia.ImageFilter.MakeColorFilter(levels, blur)));
 
       canvas.saveLayer(smoothingPaint);
-      canvas.drawPaint(maskPaint);
-      // The shader runs on the CPU, so it covers only the blocks along the edge.
-      canvas.drawPath(disposeLater(createEdgePath(blocks, size)), edgePaint);
+      createMaskScene(mask, size, COARSE_CONFIDENCE_RANGE).draw(canvas, disposeLater);
+      createEdgeScene(createRefinementShader, blocks, size).draw(canvas, disposeLater);
       canvas.restore();
     },
   };

@@ -13,7 +13,9 @@ import { contentColors } from '@/theme/tokens';
 
 import { createPaint, drawImageInRect, type Scene } from '../drawing/scene';
 
-export type BrushMode = 'erase' | 'restore';
+export const BRUSH_MODES = ['erase', 'restore'] as const;
+
+export type BrushMode = (typeof BRUSH_MODES)[number];
 
 /** In pixels of the input. */
 export interface BrushStroke {
