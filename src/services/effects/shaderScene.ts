@@ -14,14 +14,14 @@ import { compileShader } from '@/services/drawing/shaders';
 export type ShaderFactory = (disposeLater: DisposeLater) => SkShader;
 
 /** Samples `image`, whatever its resolution, in the coordinates of `size`. */
-export function createImageShader(image: SkImage, size: Size): ShaderFactory {
+export function createImageShader(image: SkImage, size: Size, mipmapMode = MipmapMode.None): ShaderFactory {
   return (disposeLater) =>
     disposeLater(
       image.makeShaderOptions(
         TileMode.Clamp,
         TileMode.Clamp,
         FilterMode.Linear,
-        MipmapMode.None,
+        mipmapMode,
         Skia.Matrix().scale(size.width / image.width(), size.height / image.height()),
       ),
     );

@@ -1,6 +1,7 @@
 import {
   BlendMode,
   ClipOp,
+  MipmapMode,
   PaintStyle,
   Skia,
   type SkCanvas,
@@ -14,7 +15,7 @@ import { clampNumber, type Size } from '@/domain/geometry';
 import type { PixelBuffer } from '@/domain/media';
 import { createSkiaImage } from '@/services/decodeImage';
 import { readScenePixelsSync } from '@/services/drawing/rasterizeScene';
-import { createImageScene, createPaint, resizeScene, type Scene } from '@/services/drawing/scene';
+import { createPaint, resizeScene, type Scene } from '@/services/drawing/scene';
 import { createCellScene } from '@/services/effects/cellGrid';
 import { createImageShader, createShaderScene } from '@/services/effects/shaderScene';
 import { contentColors } from '@/theme/tokens';
@@ -134,7 +135,9 @@ function createAsciiScene(
 /** Reduces to square pixels first, because a mipmap level that suits the cell's height would blur across columns. */
 function averageCells(image: SkImage, gridSize: Size): PixelBuffer {
   const squareGridSize = { width: gridSize.width, height: gridSize.height * CELL_HEIGHT_RATIO };
-  const squareCells = createSkiaImage(readScenePixelsSync(createImageScene(image, squareGridSize)));
+  // On the CPU, blending two mipmap levels costs several times as much as sampling one.
+  const reduction = createImageShader(image, squareGridSize, MipmapMode.Nearest);
+  const squareCells = createSkiaImage(readScenePixelsSync(createShaderScene(reduction, squareGridSize)));
   try {
     return readScenePixelsSync(createShaderScene(createImageShader(squareCells, gridSize), gridSize));
   } finally {
