@@ -13,12 +13,11 @@ import { Chip } from '@/components/ui/ChipGroup';
 import { Note } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SliderField } from '@/components/ui/SliderField';
-import { TileGroup } from '@/components/ui/TileGroup';
 import { clampNumber, type Point } from '@/domain/geometry';
 import type { SceneJob } from '@/hooks/useSceneJob';
 import { useZoom } from '@/hooks/useZoom';
 import { useDevice } from '@/providers/ServicesProvider';
-import type { BrushMode } from '@/services/subject/selection';
+import { BRUSH_MODES, type BrushMode } from '@/services/subject/selection';
 
 import { MaskCanvas } from './MaskCanvas';
 import type { Selection } from './useSelection';
@@ -89,25 +88,15 @@ export function SubjectToolLayout({
     <>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <TileGroup<BrushMode>
+          <SegmentedControl
             label={t('subject.brush')}
-            columnCount={2}
             value={brushMode}
             onChange={setBrushMode}
-            options={[
-              {
-                value: 'erase',
-                icon: 'remove-circle-outline',
-                label: t('subject.erase'),
-                testID: 'brush-erase',
-              },
-              {
-                value: 'restore',
-                icon: 'add-circle-outline',
-                label: t('subject.restore'),
-                testID: 'brush-restore',
-              },
-            ]}
+            options={BRUSH_MODES.map((value) => ({
+              value,
+              label: t(`subject.${value}`),
+              testID: `brush-${value}`,
+            }))}
           />
         </View>
         <UndoButtons history={selection.strokes} />
