@@ -1,5 +1,5 @@
 import { Group, Picture, Points, Rect as SkiaRect } from '@shopify/react-native-skia';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { CanvasHint } from '@/components/preview/CanvasHint';
 import { ZoomCanvas } from '@/components/preview/ZoomCanvas';
 import type { Point, Rect } from '@/domain/geometry';
+import { useLiveValue } from '@/hooks/useLiveValue';
 import { useAccent } from '@/hooks/useSetting';
 import { useScenePicture } from '@/hooks/useSkiaResources';
 import { toContentPoint, useZoom } from '@/hooks/useZoom';
@@ -47,10 +48,9 @@ export function RegionCanvas({
   const picture = useScenePicture(scene);
   const selectedRegion = regions[selectedIndex] ?? null;
   const drag = useSharedValue<RegionDrag | null>(null);
-  const liveRegion = useSharedValue(selectedRegion);
-  useEffect(() => liveRegion.set(selectedRegion), [liveRegion, selectedRegion]);
+  const liveRegion = useLiveValue(selectedRegion);
 
-  function followFinger(viewPoint: Point): void {
+  function updateLiveRegion(viewPoint: Point): void {
     'worklet';
     const currentDrag = drag.get();
     if (currentDrag)
@@ -68,8 +68,8 @@ export function RegionCanvas({
     .onTouchesDown((event) => {
       if (event.numberOfTouches > 1) drag.set(null);
     })
-    .onStart(followFinger)
-    .onUpdate(followFinger)
+    .onStart(updateLiveRegion)
+    .onUpdate(updateLiveRegion)
     .onEnd((_event, isCompleted) => {
       const index = drag.get()?.index;
       const region = liveRegion.get();
