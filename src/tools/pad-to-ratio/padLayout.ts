@@ -1,6 +1,13 @@
 import { scaleSize, type Rect, type Size } from '@/domain/geometry';
 import { getLimitScale } from '@/domain/limitScale';
 
+/**
+ * Padding a thin strip would fill up to 100 megapixels with background. So the result has at most this multiple
+ * of the photo's pixels, which any photo from 9:16 to 16:9 stays within, or else MIN_PIXEL_LIMIT.
+ */
+const MAX_PIXEL_RATIO = 7;
+const MIN_PIXEL_LIMIT = 4_000_000;
+
 export interface PadLayout {
   size: Size;
   /** Whole pixels, so that a photo at its own size is not resampled. */
@@ -18,7 +25,8 @@ export function getPadLayout(photoSize: Size, ratio: number, marginPercent: numb
     width: Math.max(minWidth, Math.round(minHeight * ratio)),
     height: Math.max(minHeight, Math.round(minWidth / ratio)),
   };
-  const scale = getLimitScale(fullSize);
+  const pixelLimit = Math.max(MIN_PIXEL_LIMIT, photoSize.width * photoSize.height * MAX_PIXEL_RATIO);
+  const scale = Math.min(getLimitScale(fullSize), Math.sqrt(pixelLimit / (fullSize.width * fullSize.height)));
   const size = { width: Math.floor(fullSize.width * scale), height: Math.floor(fullSize.height * scale) };
   const scaledPhoto = scaleSize(photoSize, scale);
   const width = Math.min(size.width, scaledPhoto.width);

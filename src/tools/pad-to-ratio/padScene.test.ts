@@ -73,6 +73,17 @@ describe('createPadScene', () => {
 });
 
 describe('getPadLayout', () => {
+  it('reduces a thin strip instead of padding it to 100 megapixels', () => {
+    expect(getPadLayout({ width: 12_000, height: 6 }, 1, 0)).toMatchObject({
+      size: { width: 2000, height: 2000 },
+      isReduced: true,
+    });
+  });
+
+  it('keeps the size of a 16:9 photo at 9:16 with the widest margin', () => {
+    expect(getPadLayout({ width: 3840, height: 2160 }, 9 / 16, 25).isReduced).toBe(false);
+  });
+
   it('stays within the size limits with the whole photo inside', () => {
     const side = fc.integer({ min: 1, max: 30_000 });
     fc.assert(
