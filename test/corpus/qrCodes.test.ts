@@ -53,7 +53,7 @@ describe.each(photos)('findQrCode in $path', ({ absolutePath, displayWidth, disp
       .jpeg()
       .toBuffer();
     const { device, importImage } = await createServiceHarness();
-    const context = { device, signal: new AbortController().signal, reportProgress: jest.fn() };
+    const context = { device, signal: new AbortController().signal };
 
     expect((await findQrCode(context, await importImage(photoBytes)))?.payload).toBe(PAYLOAD);
   });

@@ -20,12 +20,19 @@ describe('Read QR Code', () => {
     expect(screen.getByText(/Nothing was opened/)).toBeOnTheScreen();
   });
 
+  it('shows Shift JIS text, and says that its encoding is uncertain', async () => {
+    await openTool('decode-qr', [{ name: 'code.png', bytes: await createQrBytes([0x93, 0x8c, 0x8b, 0x9e]) }]);
+
+    expect(await screen.findByTestId('field-text')).toHaveTextContent('東京');
+    expect(screen.getByTestId('encoding-note')).toBeOnTheScreen();
+  });
+
   it('offers another photo when there is no code', async () => {
     const bytes = await createPhotoBytes({ width: 80, height: 60, format: 'jpeg' });
     await openTool('decode-qr', [{ name: 'photo.jpg', bytes }]);
 
-    expect(await screen.findByTestId('error-message')).toHaveTextContent(/No QR code found/);
-    await pressControl('try-another');
+    expect(await screen.findByTestId('qr-not-found')).toHaveTextContent(/No QR code found/);
+    await pressControl('choose-another-photo');
     expect(await screen.findByTestId('pick-files')).toBeOnTheScreen();
   });
 });

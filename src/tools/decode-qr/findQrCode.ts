@@ -5,6 +5,7 @@ import type { Device } from '@/domain/device/Device';
 import { throwIfAborted } from '@/domain/errors';
 import { scaleSize, toRect, type Point, type Rect, type Size } from '@/domain/geometry';
 import { getImageSource, type ImageInput, type PixelBuffer } from '@/domain/media';
+import { decodeLegacyText } from '@/domain/qr/legacyText';
 import { withDecodedImage } from '@/services/decodeImage';
 import { readScenePixels } from '@/services/drawing/rasterizeScene';
 import { drawImageInRect } from '@/services/drawing/scene';
@@ -13,21 +14,27 @@ import { contentColors } from '@/theme/tokens';
 import { findCodeRegions } from './codeRegions';
 import { collectFinderPatterns, type FinderPattern } from './finderPatterns';
 
-/**
- * On an interpreter, jsQR needs seconds for one megapixel of texture. So the photo is searched for finder
- * patterns at these pixel counts, and jsQR gets only the areas around them.
- */
 const MAX_SEARCH_PIXEL_COUNT = 5_000_000;
-const SEARCH_PIXEL_COUNTS = [400_000, MAX_SEARCH_PIXEL_COUNT];
-/** The last attempt gives jsQR the whole photo, which finds a faint code and one without a quiet zone. */
-const WHOLE_PIXEL_COUNT = 120_000;
+/**
+ * On an interpreter, jsQR blocks for seconds on one megapixel of texture. So these passes search the photo for
+ * finder patterns (of a large code, a faint one, then a small one), and jsQR gets only the areas around them.
+ */
+const SEARCH_PASSES = [
+  { pixelCount: 400_000, minContrast: 48 },
+  { pixelCount: 400_000, minContrast: 20 },
+  { pixelCount: MAX_SEARCH_PIXEL_COUNT, minContrast: 48 },
+];
 /** jsQR misreads some codes at one module size and reads them at another. */
 const DECODED_MODULE_SIZES_PX = [4, 5.5];
 const MAX_SCALE = 4;
 const ROWS_PER_YIELD = 128;
+const LUMA_ROW = [0.299, 0.587, 0.114, 0, 0];
+const GRAYSCALE_MATRIX = [...LUMA_ROW, ...LUMA_ROW, ...LUMA_ROW, 0, 0, 0, 1, 0];
 
 export interface FoundQrCode {
   payload: string;
+  /** The code holds text that is not UTF-8, so some characters of `payload` may be wrong. */
+  isEncodingGuessed: boolean;
   /** The outline of the code, in the pixels of the input. */
   corners: Point[];
 }
@@ -35,7 +42,6 @@ export interface FoundQrCode {
 interface ScanContext {
   device: Device;
   signal: AbortSignal;
-  reportProgress(fraction: number): void;
 }
 
 interface Scan extends ScanContext {
@@ -53,7 +59,7 @@ async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
   throwIfAborted(signal);
 }
 
-/** `rect` is in the pixels of the input. */
+/** Returns gray pixels. `rect` is in the pixels of the input. */
 function readRectPixels(
   { device, image, size, backgroundColor }: Scan,
   rect: Rect,
@@ -61,45 +67,85 @@ function readRectPixels(
 ): Promise<PixelBuffer> {
   return readScenePixels(device, {
     size: scaleSize(rect, scale),
-    draw(canvas) {
+    draw(canvas, disposeLater) {
+      const paint = disposeLater(Skia.Paint());
+      paint.setColorFilter(disposeLater(Skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX)));
       canvas.drawColor(Skia.Color(backgroundColor));
       canvas.scale(scale, scale);
       canvas.translate(-rect.x, -rect.y);
-      drawImageInRect(canvas, image, toRect(size));
+      drawImageInRect(canvas, image, toRect(size), paint);
     },
   });
 }
 
-/** jsQR drops a byte segment that is not UTF-8. The standard's default for it is ISO 8859-1. */
-function readPayload({ chunks }: QRCode): string {
-  const texts = chunks.map((chunk) => {
-    if ('text' in chunk && chunk.text) return chunk.text;
-    return 'bytes' in chunk ? String.fromCharCode(...chunk.bytes) : '';
-  });
-  return texts.join('');
+/** jsQR leaves `text` empty in a byte segment that is not UTF-8. */
+function readPayload({ chunks }: QRCode): Omit<FoundQrCode, 'corners'> {
+  let payload = '';
+  let isEncodingGuessed = false;
+  for (const chunk of chunks) {
+    if ('text' in chunk && chunk.text) payload += chunk.text;
+    else if ('bytes' in chunk && chunk.bytes.length > 0) {
+      payload += decodeLegacyText(chunk.bytes);
+      isEncodingGuessed = true;
+    }
+  }
+  return { payload, isEncodingGuessed };
+}
+
+/** Background beyond the photo's edge would merge with a light code that has no quiet zone. */
+function clipRect(rect: Rect, { width, height }: Size): Rect {
+  const [x, y] = [Math.max(0, rect.x), Math.max(0, rect.y)];
+  return {
+    x,
+    y,
+    width: Math.min(width, rect.x + rect.width) - x,
+    height: Math.min(height, rect.y + rect.height) - y,
+  };
+}
+
+/** Stretches gray RGBA `data` to the full range: jsQR takes a faint code for a blank area. */
+function stretchContrast(data: Uint8Array): Uint8ClampedArray {
+  let [minimum, maximum] = [255, 0];
+  for (let offset = 0; offset < data.length; offset += 4) {
+    const value = data[offset] ?? 0;
+    if (value < minimum) minimum = value;
+    if (value > maximum) maximum = value;
+  }
+  const gain = 255 / Math.max(1, maximum - minimum);
+  const pixels = new Uint8ClampedArray(data.length);
+  for (let offset = 0; offset < data.length; offset += 4) {
+    const value = ((data[offset] ?? 0) - minimum) * gain;
+    pixels[offset] = pixels[offset + 1] = pixels[offset + 2] = value;
+  }
+  return pixels;
 }
 
 async function decodeRect(scan: Scan, rect: Rect, scale: number): Promise<FoundQrCode | null> {
   await yieldToEventLoop(scan.signal);
   const { data, width, height } = await readRectPixels(scan, rect, scale);
-  const code = jsQR(new Uint8ClampedArray(data), width, height);
+  const code = jsQR(stretchContrast(data), width, height);
   // Noise sometimes decodes as a code without content.
-  const payload = code && readPayload(code);
-  if (!payload) return null;
+  const content = code && readPayload(code);
+  if (!code || !content?.payload) return null;
   const { topLeftCorner, topRightCorner, bottomRightCorner, bottomLeftCorner } = code.location;
   const corners = [topLeftCorner, topRightCorner, bottomRightCorner, bottomLeftCorner];
-  return { payload, corners: corners.map(({ x, y }) => ({ x: rect.x + x / scale, y: rect.y + y / scale })) };
+  return {
+    ...content,
+    corners: corners.map(({ x, y }) => ({ x: rect.x + x / scale, y: rect.y + y / scale })),
+  };
 }
 
 /** Returns the patterns in the pixels of the input. */
-async function searchFinderPatterns(scan: Scan, pixelCount: number): Promise<FinderPattern[]> {
+async function searchFinderPatterns(
+  scan: Scan,
+  { pixelCount, minContrast }: (typeof SEARCH_PASSES)[number],
+): Promise<FinderPattern[]> {
   const scale = getScale(scan.size, pixelCount);
-  const pixels = await readRectPixels(scan, toRect(scan.size), scale);
+  const pixels = { ...(await readRectPixels(scan, toRect(scan.size), scale)), minContrast };
   const patterns: FinderPattern[] = [];
   for (let y = 0; y < pixels.height; y += ROWS_PER_YIELD) {
     await yieldToEventLoop(scan.signal);
     collectFinderPatterns(pixels, y, Math.min(pixels.height, y + ROWS_PER_YIELD), patterns);
-    scan.reportProgress((y / pixels.height) * (pixelCount / MAX_SEARCH_PIXEL_COUNT));
   }
   return patterns.map(({ x, y, modulePx, rowCount }) => ({
     rowCount,
@@ -110,15 +156,15 @@ async function searchFinderPatterns(scan: Scan, pixelCount: number): Promise<Fin
 }
 
 async function scanImage(scan: Scan): Promise<FoundQrCode | null> {
-  for (const pixelCount of SEARCH_PIXEL_COUNTS) {
-    for (const { rect, modulePx } of findCodeRegions(await searchFinderPatterns(scan, pixelCount))) {
+  for (const pass of SEARCH_PASSES) {
+    for (const { rect, modulePx } of findCodeRegions(await searchFinderPatterns(scan, pass))) {
       for (const decodedModulePx of DECODED_MODULE_SIZES_PX) {
-        const code = await decodeRect(scan, rect, decodedModulePx / modulePx);
+        const code = await decodeRect(scan, clipRect(rect, scan.size), decodedModulePx / modulePx);
         if (code) return code;
       }
     }
   }
-  return decodeRect(scan, toRect(scan.size), getScale(scan.size, WHOLE_PIXEL_COUNT));
+  return null;
 }
 
 /** Returns the first QR code that is found in `input`, dark on light or light on dark, or null. */

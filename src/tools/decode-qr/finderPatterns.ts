@@ -7,11 +7,7 @@ const PATTERN_MODULE_COUNT = 7;
 /** How far a run may differ from its expected length, in modules. */
 const RUN_TOLERANCE = 0.7;
 const MIN_PATTERN_WIDTH_PX = 12;
-/** An edge is a change of this much from the lightest or darkest value since the previous edge. */
-const MIN_EDGE_CONTRAST = 48;
 const ROW_STEP = 2;
-/** Green carries most of the luminance. */
-const GREEN_OFFSET = 1;
 
 /** One of the three nested squares in the corners of a QR code. */
 export interface FinderPattern extends Point {
@@ -20,25 +16,42 @@ export interface FinderPattern extends Point {
   rowCount: number;
 }
 
+/** The pixels are gray, so only their first channel is read. */
+export interface SearchImage extends PixelBuffer {
+  /** An edge is a change of more than this from the lightest or darkest value since the previous edge. */
+  minContrast: number;
+}
+
 /** A 1:1:3:1:1 sequence of runs, in steps along a line. */
 interface RunMatch {
   center: number;
   width: number;
 }
 
-function findEdges(data: Uint8Array, startOffset: number, stride: number, stepCount: number): number[] {
-  const edges: number[] = [];
-  let sign = 1;
-  let extreme = 0;
+/** Both ends of the line count as edges, so that a code needs no quiet zone. */
+function findEdges(
+  { data, minContrast }: SearchImage,
+  startOffset: number,
+  stride: number,
+  stepCount: number,
+): number[] {
+  const edges = [0];
+  let maximum = data[startOffset] ?? 0;
+  let minimum = maximum;
+  // The direction of the previous edge: 1 toward light, -1 toward dark, and 0 before the first.
+  let direction = 0;
   for (let step = 0, offset = startOffset; step < stepCount; step++, offset += stride) {
-    const value = (data[offset] ?? 0) * sign;
-    if (value > extreme) extreme = value;
-    else if (value < extreme - MIN_EDGE_CONTRAST) {
+    const value = data[offset] ?? 0;
+    if (value > maximum) maximum = value;
+    else if (value < minimum) minimum = value;
+    const isFalling = direction >= 0 && value < maximum - minContrast;
+    if (isFalling || (direction <= 0 && value > minimum + minContrast)) {
       edges.push(step);
-      sign = -sign;
-      extreme = -value;
+      direction = isFalling ? -1 : 1;
+      maximum = minimum = value;
     }
   }
+  edges.push(stepCount);
   return edges;
 }
 
@@ -59,22 +72,23 @@ function findRunMatches(edges: number[]): RunMatch[] {
 
 /** Returns the match around `point` on a line that moves one pixel down and `stepX` pixels right with each step. */
 function findCrossingMatch(
-  { data, width, height }: PixelBuffer,
+  pixels: SearchImage,
   point: Point,
   stepX: number,
   maxRadius: number,
 ): RunMatch | undefined {
+  const { width, height } = pixels;
   const [x, y] = [Math.floor(point.x), Math.floor(point.y)];
   const radius = Math.min(maxRadius, x, y, width - 1 - x, height - 1 - y);
   const stride = (width + stepX) * 4;
-  const edges = findEdges(data, (y * width + x) * 4 + GREEN_OFFSET - radius * stride, stride, 2 * radius + 1);
+  const edges = findEdges(pixels, (y * width + x) * 4 - radius * stride, stride, 2 * radius + 1);
   return findRunMatches(edges)
     .map((match) => ({ ...match, center: match.center - radius }))
     .find((match) => Math.abs(match.center) < match.width / 4);
 }
 
 /** Texture often matches along a row, but seldom along the column and both diagonals as well. */
-function confirmPattern(pixels: PixelBuffer, rowMatch: RunMatch, rowY: number): FinderPattern | null {
+function confirmPattern(pixels: SearchImage, rowMatch: RunMatch, rowY: number): FinderPattern | null {
   const columnMatch = findCrossingMatch(pixels, { x: rowMatch.center, y: rowY }, 0, rowMatch.width);
   if (!columnMatch || columnMatch.width < rowMatch.width / 2) return null;
   const center = { x: rowMatch.center, y: rowY + columnMatch.center };
@@ -88,14 +102,14 @@ function confirmPattern(pixels: PixelBuffer, rowMatch: RunMatch, rowY: number): 
 
 /** Updates `patterns` with those that cross the rows from `startY` up to `endY`. */
 export function collectFinderPatterns(
-  pixels: PixelBuffer,
+  pixels: SearchImage,
   startY: number,
   endY: number,
   patterns: FinderPattern[],
 ): void {
-  const { data, width } = pixels;
+  const { width } = pixels;
   for (let y = startY; y < endY; y += ROW_STEP) {
-    for (const match of findRunMatches(findEdges(data, y * width * 4 + GREEN_OFFSET, 4, width))) {
+    for (const match of findRunMatches(findEdges(pixels, y * width * 4, 4, width))) {
       const pattern = match.width >= MIN_PATTERN_WIDTH_PX ? confirmPattern(pixels, match, y) : null;
       if (!pattern) continue;
       const knownPattern = patterns.find(
