@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,42 +16,84 @@ import { MAX_BATCH_COUNT } from '@/domain/limits';
 import { moveItem } from '@/domain/lists';
 import type { ImageInput } from '@/domain/media';
 import { useAccent } from '@/hooks/useSetting';
+import { useDevice } from '@/providers/ServicesProvider';
 import { colors } from '@/theme/tokens';
 
 import { ImagePickerSheet } from './ImagePickerSheet';
 
 /** The width of a thumbnail plus the gap after it. */
-const ITEM_PITCH = 72;
+const ITEM_PITCH_DP = 72;
 const DRAG_DELAY_MS = 250;
+/** The strip follows a moved photo, with this many others before it. */
+const LEADING_ITEM_COUNT = 2;
+
+interface ItemDrag {
+  fromIndex: number;
+  toIndex: number;
+  translationX: number;
+}
+
+/** The dragged item follows the finger, and the items that it has passed move one slot the other way. */
+function getItemTranslation(drag: ItemDrag | null, index: number): number {
+  'worklet';
+  if (!drag) return 0;
+  if (index === drag.fromIndex) return drag.translationX;
+  if (index > drag.fromIndex && index <= drag.toIndex) return -ITEM_PITCH_DP;
+  return index < drag.fromIndex && index >= drag.toIndex ? ITEM_PITCH_DP : 0;
+}
 
 interface ReorderItemProps {
   image: ImageInput;
   index: number;
+  lastIndex: number;
   isSelected: boolean;
+  drag: SharedValue<ItemDrag | null>;
   onPress(): void;
-  onDrop(indexOffset: number): void;
+  onDrop(toIndex: number): void;
 }
 
-function ReorderItem({ image, index, isSelected, onPress, onDrop }: ReorderItemProps): ReactElement {
+function ReorderItem({
+  image,
+  index,
+  lastIndex,
+  isSelected,
+  drag,
+  onPress,
+  onDrop,
+}: ReorderItemProps): ReactElement {
   const accent = useAccent();
-  const dragX = useSharedValue<number | null>(null);
-  const drag = Gesture.Pan()
+  const { system } = useDevice();
+  const playSelectionHaptic = (): void => system.playHaptic('selection');
+
+  function updateDrag({ translationX }: { translationX: number }): void {
+    'worklet';
+    const toIndex = clampNumber(index + Math.round(translationX / ITEM_PITCH_DP), 0, lastIndex);
+    if (toIndex !== drag.get()?.toIndex) scheduleOnRN(playSelectionHaptic);
+    drag.set({ fromIndex: index, toIndex, translationX });
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId(`order-pan-${index}`)
     .activateAfterLongPress(DRAG_DELAY_MS)
-    .onStart(() => dragX.set(0))
-    .onUpdate((event) => dragX.set(event.translationX))
-    .onEnd((event) => scheduleOnRN(onDrop, Math.round(event.translationX / ITEM_PITCH)))
-    .onFinalize(() => dragX.set(null));
+    .onStart(updateDrag)
+    .onUpdate(updateDrag)
+    .onEnd((_event, isCompleted) => {
+      const toIndex = drag.get()?.toIndex ?? index;
+      // After a move, the strip clears `drag` once React has rendered the new order.
+      if (isCompleted && toIndex !== index) scheduleOnRN(onDrop, toIndex);
+      else drag.set(null);
+    });
   const dragStyle = useAnimatedStyle(() => {
-    const isDragged = dragX.get() !== null;
+    const isDragged = drag.get()?.fromIndex === index;
     return {
       zIndex: isDragged ? 1 : 0,
       opacity: isDragged ? 0.85 : 1,
-      transform: [{ translateX: dragX.get() ?? 0 }],
+      transform: [{ translateX: getItemTranslation(drag.get(), index) }],
     };
   });
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={pan}>
       <Animated.View style={dragStyle}>
         <Touchable
           role="radio"
@@ -62,7 +104,11 @@ function ReorderItem({ image, index, isSelected, onPress, onDrop }: ReorderItemP
           className="h-16 w-16 rounded-[14px] border-2 p-0.5"
           style={{ borderColor: isSelected ? accent : colors.surface }}
         >
-          <Thumbnail source={{ uri: image.thumbnailUri }} style={{ flex: 1, borderRadius: 10 }} />
+          <Thumbnail
+            draggable={false}
+            source={{ uri: image.thumbnailUri }}
+            style={{ flex: 1, borderRadius: 10 }}
+          />
           <View className="absolute left-1 top-1 min-w-[18px] items-center rounded-md bg-scrim px-1 py-0.5">
             <AppText variant="tab" isTabular>
               {index + 1}
@@ -94,10 +140,14 @@ export function ReorderStrip({
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   const lastIndex = images.length - 1;
+  const drag = useSharedValue<ItemDrag | null>(null);
+  const rowRef = useRef<ScrollView>(null);
 
-  function moveImage(fromIndex: number, indexOffset: number): void {
-    const toIndex = clampNumber(fromIndex + indexOffset, 0, lastIndex);
-    if (toIndex !== fromIndex) onChange(moveItem(images, fromIndex, toIndex));
+  useEffect(() => drag.set(null), [drag, images]);
+
+  function moveImage(fromIndex: number, toIndex: number): void {
+    rowRef.current?.scrollTo({ x: Math.max(0, toIndex - LEADING_ITEM_COUNT) * ITEM_PITCH_DP });
+    onChange(moveItem(images, fromIndex, toIndex));
     onSelect(toIndex);
   }
 
@@ -120,14 +170,14 @@ export function ReorderStrip({
           label={t('order.earlier')}
           testID="move-earlier"
           disabled={selectedIndex === 0}
-          onPress={() => moveImage(selectedIndex, -1)}
+          onPress={() => moveImage(selectedIndex, selectedIndex - 1)}
         />
         <IconButton
           icon="arrow-forward"
           label={t('order.later')}
           testID="move-later"
           disabled={selectedIndex === lastIndex}
-          onPress={() => moveImage(selectedIndex, 1)}
+          onPress={() => moveImage(selectedIndex, selectedIndex + 1)}
         />
         <IconButton
           icon="trash-outline"
@@ -137,15 +187,17 @@ export function ReorderStrip({
           onPress={removeSelectedImage}
         />
       </View>
-      <ScrollRow label={t('order.title')}>
+      <ScrollRow ref={rowRef} label={t('order.title')}>
         {images.map((image, index) => (
           <ReorderItem
             key={image.id}
             image={image}
             index={index}
+            lastIndex={lastIndex}
+            drag={drag}
             isSelected={index === selectedIndex}
             onPress={() => onSelect(index)}
-            onDrop={(indexOffset) => moveImage(index, indexOffset)}
+            onDrop={(toIndex) => moveImage(index, toIndex)}
           />
         ))}
         {images.length < MAX_BATCH_COUNT && (

@@ -1,4 +1,5 @@
 import type { NamedBytes } from '@test/device/fakeExchange';
+import { performGesture } from '@test/support/editorSteps';
 import { getPixel, readPixels, type Rgba } from '@test/support/imageFixtures';
 import { createSolidBytes } from '@test/support/markFixtures';
 import { openTool, pressControl, saveOutput, typeText } from '@test/support/renderApp';
@@ -40,6 +41,14 @@ describe('Stitch', () => {
 
     expect([pixels.width, pixels.height]).toEqual([155, 50]);
     expect([49, 50, 55].map((x) => getPixel(pixels, x, 25))).toEqual([BLUE, [255, 255, 255, 255], RED]);
+  });
+
+  it('moves a photo that is dragged past its neighbor', async () => {
+    await openTool('stitch', await createFiles());
+
+    await performGesture('order-pan-0', [{ translationX: 0 }, { translationX: 300 }]);
+
+    expect(screen.getByLabelText('2, red.png')).toBeChecked();
   });
 
   it('scales a result that is too long down, and says so', async () => {

@@ -1,5 +1,7 @@
 import type { ScreenshotScenarios } from '../ScreenshotScenario';
 
+const LONG_PRESS_DURATION_MS = 600;
+
 export const scenarios: ScreenshotScenarios = {
   async meme({ page, open, press, pickSamples, waitForTestId, waitForOutput, capture }) {
     await open('/tool/meme');
@@ -41,9 +43,9 @@ export const scenarios: ScreenshotScenarios = {
   async readQrCode({ open, press, pickSamples, waitForTestId, capture }) {
     await open('/tool/decode-qr');
     await pickSamples(['city.jpg']);
-    await waitForTestId('error-message');
+    await waitForTestId('qr-not-found');
     await capture('read-qr-not-found');
-    await press('try-another');
+    await press('choose-another-photo');
     await pickSamples(['qr-poster.jpg']);
     await waitForTestId('qr-found');
     await capture('read-qr-found');
@@ -78,6 +80,15 @@ export const scenarios: ScreenshotScenarios = {
     await pickSamples(['desert.jpg', 'forest.jpg', 'city.jpg']);
     await waitForOutput();
     await capture('stitch-vertical');
+    await page.getByTestId('order-item-0').hover();
+    await page.mouse.down();
+    await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+    const box = await page.getByTestId('order-item-2').boundingBox();
+    if (!box) throw new Error('order-item-2 is not visible');
+    await page.mouse.move(box.x + box.width / 4, box.y + box.height / 2, { steps: 10 });
+    await capture('stitch-dragging');
+    await page.mouse.up();
+    await page.getByLabel('3, desert.jpg').waitFor();
     await press('direction-horizontal');
     await page.getByTestId('spacing').fill('3');
     await waitForOutput();
