@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PositionFields } from '@/components/preview/PositionFields';
+import { PositionButton } from '@/components/preview/PositionButton';
 import { SelectionToolbar } from '@/components/preview/SelectionToolbar';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -105,52 +105,38 @@ function TypingSheet({ editor: { typedLayer, setTypedLayer, finishTyping } }: Ed
 export function TextLayerOverlay({ editor }: EditorProps): ReactElement {
   const { t } = useTranslation(['collage', 'common']);
   const accent = useAccent();
-  const [isPositioning, setIsPositioning] = useState(false);
   const { selectedLayer } = editor;
   return (
     <>
       {selectedLayer && (
-        <>
-          <SelectionToolbar selectionY={selectedLayer.y}>
-            <IconButton
-              icon="create-outline"
-              label={t('text.edit')}
-              testID="edit-text"
-              onPress={() => editor.setTypedLayer(selectedLayer)}
-            />
-            <IconButton
-              icon="move"
-              label={t('position.title')}
-              testID="position-text"
-              onPress={() => setIsPositioning(true)}
-            />
-            <IconButton
-              icon="trash-outline"
-              label={t('common:actions.remove')}
-              testID="remove-text"
-              onPress={() => editor.removeLayer(selectedLayer.id)}
-            />
-            <IconButton
-              icon="checkmark"
-              color={accent}
-              label={t('common:actions.done')}
-              testID="deselect"
-              onPress={() => editor.selectLayer(null)}
-            />
-          </SelectionToolbar>
-          <BottomSheet
-            title={t('position.title')}
-            isVisible={isPositioning}
-            onClose={() => setIsPositioning(false)}
-          >
-            <PositionFields
-              position={selectedLayer}
-              onChange={({ x, y }) =>
-                editor.changeLayer(selectedLayer.id, { x, y }, `position-${selectedLayer.id}`)
-              }
-            />
-          </BottomSheet>
-        </>
+        <SelectionToolbar selectionY={selectedLayer.y}>
+          <IconButton
+            icon="create-outline"
+            label={t('text.edit')}
+            testID="edit-text"
+            onPress={() => editor.setTypedLayer(selectedLayer)}
+          />
+          <PositionButton
+            testID="position-text"
+            position={selectedLayer}
+            onChange={({ x, y }) =>
+              editor.changeLayer(selectedLayer.id, { x, y }, `position-${selectedLayer.id}`)
+            }
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t('common:actions.remove')}
+            testID="remove-text"
+            onPress={() => editor.removeLayer(selectedLayer.id)}
+          />
+          <IconButton
+            icon="checkmark"
+            color={accent}
+            label={t('common:actions.done')}
+            testID="deselect"
+            onPress={() => editor.selectLayer(null)}
+          />
+        </SelectionToolbar>
       )}
       <TypingSheet editor={editor} />
     </>

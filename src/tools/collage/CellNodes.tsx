@@ -23,6 +23,7 @@ import type { SwapDrag } from './useCollageGesture';
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 const OUTLINE_WIDTH_DP = 3;
 const DRAGGED_PHOTO_SIDE_DP = 104;
+const DIMMED_SCRIM_OPACITY = 0.6;
 const SWAP_TARGET_TINT_OPACITY = 0.35;
 
 interface CellNodeProps {
@@ -34,6 +35,8 @@ interface CellNodeProps {
   pixelsPerDp: number;
   accent: string;
   isSelected: boolean;
+  /** Another cell is selected. An outline alone is lost on a photo of the accent's color. */
+  isDimmed: boolean;
 }
 
 function useMaskPath({ maskId, cornerRadius, frame: { x, y, width, height } }: PlacedCell): SkPath {
@@ -47,14 +50,15 @@ function useMaskPath({ maskId, cornerRadius, frame: { x, y, width, height } }: P
 
 /** One photo in its mask, with the marks of selection and swapping. */
 export function CellNode(props: CellNodeProps): ReactElement {
-  const { cell, index, image, liveCells, swapDrag, pixelsPerDp, accent, isSelected } = props;
+  const { cell, index, image, liveCells, swapDrag, pixelsPerDp, accent, isSelected, isDimmed } = props;
   const { frame, photo } = cell;
   const maskPath = useMaskPath(cell);
   const photoRect = useDerivedValue(() => {
     const { crop } = liveCells.get().find(({ id }) => id === cell.id) ?? cell;
     return getPhotoRect(photo ?? frame, frame, crop);
   });
-  const scrimOpacity = useDerivedValue(() => (swapDrag.get()?.sourceIndex === index ? 1 : 0));
+  const idleScrimOpacity = isDimmed ? DIMMED_SCRIM_OPACITY : 0;
+  const scrimOpacity = useDerivedValue(() => (swapDrag.get()?.sourceIndex === index ? 1 : idleScrimOpacity));
   const tintOpacity = useDerivedValue(() =>
     swapDrag.get()?.targetIndex === index ? SWAP_TARGET_TINT_OPACITY : 0,
   );

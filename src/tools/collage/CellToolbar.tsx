@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PositionFields } from '@/components/preview/PositionFields';
+import { PositionButton } from '@/components/preview/PositionButton';
 import { SelectionToolbar } from '@/components/preview/SelectionToolbar';
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/Button';
 import { changeCells, removeCell, swapCells, type Collage, type PlacedCell } from '@/domain/collage/collage';
 import type { Point } from '@/domain/geometry';
@@ -29,7 +28,6 @@ export function CellToolbar({
 }: CellToolbarProps): ReactElement {
   const { t } = useTranslation(['collage', 'common']);
   const accent = useAccent();
-  const [isPositioning, setIsPositioning] = useState(false);
   const { id, crop, frame } = cell;
   const { cells } = history.value;
   const index = cells.findIndex((item) => item.id === id);
@@ -40,59 +38,46 @@ export function CellToolbar({
   }
 
   return (
-    <>
-      <SelectionToolbar selectionY={(frame.y + frame.height / 2) / canvasHeight}>
-        <IconButton
-          icon="image-outline"
-          label={t('photos.replace')}
-          testID="replace-photo"
-          onPress={onReplace}
-        />
-        <IconButton
-          icon="move"
-          label={t('position.title')}
-          testID="position-photo"
-          onPress={() => setIsPositioning(true)}
-        />
-        <IconButton
-          icon="arrow-back"
-          label={t('common:order.earlier')}
-          testID="move-earlier"
-          disabled={index === 0}
-          onPress={() => history.update((collage) => swapCells(collage, index, index - 1))}
-        />
-        <IconButton
-          icon="arrow-forward"
-          label={t('common:order.later')}
-          testID="move-later"
-          disabled={index === cells.length - 1}
-          onPress={() => history.update((collage) => swapCells(collage, index, index + 1))}
-        />
-        <IconButton
-          icon="trash-outline"
-          label={t('common:actions.remove')}
-          testID="remove-photo"
-          disabled={cells.length <= INPUT_RULES['image-set'].minCount}
-          onPress={() => history.update((collage) => removeCell(collage, id))}
-        />
-        <IconButton
-          icon="checkmark"
-          color={accent}
-          label={t('common:actions.done')}
-          testID="deselect"
-          onPress={onDeselect}
-        />
-      </SelectionToolbar>
-      <BottomSheet
-        title={t('position.title')}
-        isVisible={isPositioning}
-        onClose={() => setIsPositioning(false)}
-      >
-        <PositionFields
-          position={{ x: (1 - crop.offsetX) / 2, y: (1 - crop.offsetY) / 2 }}
-          onChange={changePosition}
-        />
-      </BottomSheet>
-    </>
+    <SelectionToolbar selectionY={(frame.y + frame.height / 2) / canvasHeight}>
+      <IconButton
+        icon="image-outline"
+        label={t('photos.replace')}
+        testID="replace-photo"
+        onPress={onReplace}
+      />
+      <PositionButton
+        testID="position-photo"
+        position={{ x: (1 - crop.offsetX) / 2, y: (1 - crop.offsetY) / 2 }}
+        onChange={changePosition}
+      />
+      <IconButton
+        icon="arrow-back"
+        label={t('common:order.earlier')}
+        testID="move-earlier"
+        disabled={index === 0}
+        onPress={() => history.update((collage) => swapCells(collage, index, index - 1))}
+      />
+      <IconButton
+        icon="arrow-forward"
+        label={t('common:order.later')}
+        testID="move-later"
+        disabled={index === cells.length - 1}
+        onPress={() => history.update((collage) => swapCells(collage, index, index + 1))}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('common:actions.remove')}
+        testID="remove-photo"
+        disabled={cells.length <= INPUT_RULES['image-set'].minCount}
+        onPress={() => history.update((collage) => removeCell(collage, id))}
+      />
+      <IconButton
+        icon="checkmark"
+        color={accent}
+        label={t('common:actions.done')}
+        testID="deselect"
+        onPress={onDeselect}
+      />
+    </SelectionToolbar>
   );
 }

@@ -84,6 +84,7 @@ export function CollageCanvas({
     index,
     image: images[cell.id],
     isSelected: cell.id === selectedCellId,
+    isDimmed: selectedCellId !== null && cell.id !== selectedCellId,
     liveCells,
     swapDrag,
     pixelsPerDp,

@@ -122,7 +122,7 @@ export function CollageWorkspace({ initialCollage, draftId }: CollageWorkspacePr
       <CollageCanvas
         cells={cells}
         frameColor={collage.frameColor}
-        selectedCellId={selectedCellId}
+        selectedCellId={selectedCell?.id ?? null}
         textEditor={textEditor}
         onTapCell={toggleCell}
         onTapText={activateText}
