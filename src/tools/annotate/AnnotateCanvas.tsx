@@ -1,16 +1,15 @@
 import { Circle, Path, Picture } from '@shopify/react-native-skia';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { CanvasHint } from '@/components/preview/CanvasHint';
 import { PreviewPlaceholder } from '@/components/preview/PreviewPlaceholder';
 import { ZoomCanvas } from '@/components/preview/ZoomCanvas';
 import { TextLayerOverlay } from '@/components/text/TextLayerControls';
 import { TextLayerNodes } from '@/components/text/TextLayerNodes';
-import { AppText } from '@/components/ui/AppText';
 import { clampNumber, type Point } from '@/domain/geometry';
 import { getImageSource } from '@/domain/media';
 import { usePreviewImage, useScenePicture } from '@/hooks/useSkiaResources';
@@ -104,15 +103,7 @@ export function AnnotateCanvas({
   const isUntouched = marks.length === 0 && textEditor.layers.length === 0 && !isTextMode;
   const overlay = (
     <>
-      {(anchor || isUntouched) && (
-        <View pointerEvents="none" className="absolute inset-x-3 top-2 items-center">
-          <View className="rounded-2xl bg-scrim px-3 py-1.5">
-            <AppText variant="caption" aria-live="polite" className="text-center">
-              {t(anchor ? 'draw.endHint' : 'draw.startHint')}
-            </AppText>
-          </View>
-        </View>
-      )}
+      {(anchor || isUntouched) && <CanvasHint message={t(anchor ? 'draw.endHint' : 'draw.startHint')} />}
       <TextLayerOverlay editor={textEditor} />
     </>
   );

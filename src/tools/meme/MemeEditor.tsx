@@ -35,7 +35,15 @@ export function MemeEditor(): ReactElement {
   const { job, formatField } = useSceneJob(hasText ? createScene : null, 'meme');
 
   return (
-    <ToolLayout job={job} preview={<LivePreview createScene={createScene} />}>
+    <ToolLayout
+      job={job}
+      preview={
+        <LivePreview
+          createScene={createScene}
+          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
+        />
+      }
+    >
       <SegmentedControl
         label={t('options')}
         options={PANELS.map((value) => ({ value, label: t(value), testID: `panel-${value}` }))}
@@ -83,6 +91,7 @@ export function MemeEditor(): ReactElement {
       {panel === 'style' && (
         <Card>
           <ColorField
+            hidesLabel
             label={t('common:fields.color')}
             value={options.color}
             onChange={(color) => changeOptions({ color })}

@@ -68,7 +68,7 @@ export function SplitGridEditor(): ReactElement {
   return (
     <ToolLayout
       job={job}
-      preview={<LivePreview createScene={createScene} />}
+      preview={<LivePreview createScene={createScene} isFlattened={input.hasAlpha && format === 'jpeg'} />}
       summary={{ detail: firstTile && secondTile && formatDimensions(firstTile) }}
     >
       <SegmentedControl<Mode>

@@ -24,7 +24,7 @@ export function PlacementPicker({ value, onChange }: PlacementPickerProps): Reac
   const tiledColor = isTiled ? accent : colors.secondary;
   return (
     <View role="radiogroup" aria-label={t('position')} className="flex-row gap-2">
-      <View className="flex-[3] flex-row flex-wrap rounded-2xl bg-surface p-1.5">
+      <View className="flex-[3] flex-row flex-wrap rounded-2xl bg-surface p-1">
         {ANCHOR_NAMES.map((name) => (
           <Touchable
             key={name}
@@ -33,7 +33,7 @@ export function PlacementPicker({ value, onChange }: PlacementPickerProps): Reac
             aria-label={t(`watermark.placements.${name}`)}
             testID={`placement-${name}`}
             onPress={() => onChange(name)}
-            className="h-12 w-[33.3%] items-center justify-center rounded-xl"
+            className="h-11 w-[33.3%] items-center justify-center rounded-xl"
             style={name === value && { backgroundColor: getTintColor(accent) }}
           >
             <View

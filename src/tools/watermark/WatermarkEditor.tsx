@@ -60,7 +60,15 @@ export function WatermarkEditor(): ReactElement {
   }
 
   return (
-    <ToolLayout job={job} preview={<LivePreview createScene={createScene} />}>
+    <ToolLayout
+      job={job}
+      preview={
+        <LivePreview
+          createScene={createScene}
+          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
+        />
+      }
+    >
       <SegmentedControl
         label={t('options')}
         options={PANELS.map((value) => ({ value, label: t(value), testID: `panel-${value}` }))}
@@ -76,7 +84,7 @@ export function WatermarkEditor(): ReactElement {
             value={text}
             onChangeText={setText}
           />
-          <ColorField label={t('common:fields.color')} value={color} onChange={setColor} />
+          <ColorField hidesLabel label={t('common:fields.color')} value={color} onChange={setColor} />
         </Card>
       )}
       {panel === 'logo' && (
