@@ -6,20 +6,18 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SwipeToDeleteRow } from '@/components/library/SwipeToDeleteRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/Icon';
 import { StatusView } from '@/components/ui/StatusView';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { resolveRelativePath } from '@/domain/uris';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useAccent } from '@/hooks/useSetting';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useDevice, useServices } from '@/providers/ServicesProvider';
 import { deleteDraft, listDraftSummaries, type DraftSummary } from '@/services/drafts/drafts';
 import type { Draft } from '@/stores/draftRepository';
 import { colors } from '@/theme/tokens';
 
-import { InvalidRow, ListPlaceholder, RowText } from './ListStates';
+import { InvalidRow, ListPlaceholder, StorageCard } from './ListStates';
 
 const THUMBNAIL_SIDE_DP = 72;
 const DATE_FORMAT = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
@@ -69,8 +67,6 @@ function DraftDetails({ draft, summary }: { draft: Draft; summary: DraftSummary 
 export function DraftsTab(): ReactElement {
   const { t } = useTranslation('collage');
   const services = useServices();
-  const accent = useAccent();
-  const { formatFileSize } = useFormatters();
   const { showSuccess, showFailure } = useFeedback();
   const { value: summaries, error } = useStoredValue(
     services.draftRepository,
@@ -115,13 +111,11 @@ export function DraftsTab(): ReactElement {
       renderItem={renderRow}
       contentContainerClassName="gap-2 px-4 pb-6"
       ListHeaderComponent={
-        <View accessible className="mb-2 flex-row items-center gap-3 rounded-2xl bg-surface p-3.5">
-          <IconTile name="phone-portrait-outline" size={40} color={accent} />
-          <RowText
-            title={`${t('drafts.count', { count: summaries.length })} · ${formatFileSize(byteCount)}`}
-            caption={t('drafts.storageNote')}
-          />
-        </View>
+        <StorageCard
+          countLabel={t('drafts.count', { count: summaries.length })}
+          byteCount={byteCount}
+          caption={t('drafts.storageNote')}
+        />
       }
     />
   );

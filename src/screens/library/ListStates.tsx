@@ -6,6 +6,8 @@ import { SwipeToDeleteRow } from '@/components/library/SwipeToDeleteRow';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/Icon';
 import { StatusView } from '@/components/ui/StatusView';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAccent } from '@/hooks/useSetting';
 import { colors } from '@/theme/tokens';
 
 /** Stands in for stored data while it loads, or after that failed. */
@@ -32,6 +34,29 @@ export function RowText({ title, caption }: { title: string; caption: string }):
       <AppText variant="caption" color={colors.muted}>
         {caption}
       </AppText>
+    </View>
+  );
+}
+
+/** Heads a list with the disk use of its items. */
+export function StorageCard({
+  countLabel,
+  byteCount,
+  caption,
+}: {
+  countLabel: string;
+  byteCount: number;
+  caption: string;
+}): ReactElement {
+  const { formatFileSize } = useFormatters();
+  return (
+    <View
+      testID="storage-total"
+      accessible
+      className="mb-2 flex-row items-center gap-3 rounded-2xl bg-surface p-3.5"
+    >
+      <IconTile name="phone-portrait-outline" size={40} color={useAccent()} />
+      <RowText title={`${countLabel} · ${formatFileSize(byteCount)}`} caption={caption} />
     </View>
   );
 }

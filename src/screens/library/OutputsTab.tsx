@@ -6,16 +6,14 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/Icon';
 import { StatusView } from '@/components/ui/StatusView';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useAccent, useSetting } from '@/hooks/useSetting';
+import { useSetting } from '@/hooks/useSetting';
 import { useServices } from '@/providers/ServicesProvider';
 import type { OutputTotals } from '@/stores/outputRepository';
 import { colors } from '@/theme/tokens';
 
 import { getDayStart, groupByDay, type OutputListItem } from './groupByDay';
-import { InvalidRow, ListPlaceholder, RowText } from './ListStates';
+import { InvalidRow, ListPlaceholder, StorageCard } from './ListStates';
 import { OutputRow } from './OutputRow';
 import { useOutputRows } from './useOutputRows';
 import { useRecordDeletion } from './useRecordDeletion';
@@ -47,19 +45,14 @@ function DayHeading({
   );
 }
 
-function StorageCard({ totals }: { totals: OutputTotals }): ReactElement {
+function OutputStorage({ totals }: { totals: OutputTotals }): ReactElement {
   const { t } = useTranslation(['library', 'common']);
-  const { formatFileSize } = useFormatters();
   const keepsHistory = useSetting('keepHistory');
   return (
-    <View
-      testID="storage-total"
-      accessible
-      className="mx-4 mb-2 flex-row items-center gap-3 rounded-2xl bg-surface p-3.5"
-    >
-      <IconTile name="phone-portrait-outline" size={40} color={useAccent()} />
-      <RowText
-        title={`${t('common:fileCount', { count: totals.recordCount })} · ${formatFileSize(totals.byteCount)}`}
+    <View className="px-4">
+      <StorageCard
+        countLabel={t('common:fileCount', { count: totals.recordCount })}
+        byteCount={totals.byteCount}
         caption={t(keepsHistory ? 'outputs.storageNote' : 'outputs.historyOff')}
       />
     </View>
@@ -117,7 +110,7 @@ export function OutputsTab({ totals }: { totals: OutputTotals | null }): ReactEl
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) => <View className="px-4 pb-2">{renderContent(item)}</View>}
-      ListHeaderComponent={totals && <StorageCard totals={totals} />}
+      ListHeaderComponent={totals && <OutputStorage totals={totals} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // A new record must appear at the top instead of above the visible area.

@@ -50,7 +50,7 @@ function UserPresetRow({ row: { id, value: preset } }: { row: StoredRow<UserPres
         onDelete={deletePreset}
         trailing={
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             color={colors.muted}
             label={t('presets.rename')}
             testID="rename-preset"

@@ -23,6 +23,15 @@ async function dragAlong(page: Page, ...points: CanvasPoint[]): Promise<void> {
   await page.mouse.up();
 }
 
+/** The preview keeps the app's files in the Cache API. */
+function deleteFirstDraftPhoto(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const cache = await caches.open('sandbox');
+    const request = (await cache.keys()).find(({ url }) => /\/drafts\/.+\.jpg$/.test(url));
+    if (request) await cache.delete(request);
+  });
+}
+
 export const scenarios: ScreenshotScenarios = {
   async editor({ page, open, press, pickSamples, waitForOutput, capture }) {
     await open('/tool/collage');
@@ -86,6 +95,13 @@ export const scenarios: ScreenshotScenarios = {
     await press('draft-row');
     await waitForOutput();
     await capture('collage-draft-restored');
+    await deleteFirstDraftPhoto(page);
+    await open('/library?tab=drafts');
+    await waitForTestId('draft-row');
+    await capture('drafts-missing-photo');
+    await press('draft-row');
+    await waitForTestId('missing-photos');
+    await capture('collage-missing-photo');
     await open('/tool/collage?draft=absent');
     await waitForTestId('error-message');
     await capture('collage-draft-unreadable');

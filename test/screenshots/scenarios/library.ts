@@ -67,6 +67,32 @@ export const scenarios: ScreenshotScenarios = {
     await waitForTestId('video-preview');
     await capture('library-video');
   },
+  async documents(context) {
+    const { open, press, pickSamples, waitForOutput, downloadOutput, waitForTestId, capture } = context;
+
+    async function captureOutput(previewTestId: string, name: string): Promise<void> {
+      await waitForOutput();
+      await downloadOutput();
+      await waitForTestId('toast');
+      await open('/library');
+      await press('output-row');
+      await waitForTestId(previewTestId);
+      await capture(name);
+    }
+
+    await open('/tool/ascii-art');
+    await pickSamples(['portrait.jpg']);
+    await press('format-txt');
+    await captureOutput('text-preview', 'library-text');
+    await open('/tool/images-to-pdf');
+    await pickSamples(['text-page.png']);
+    await press('start-job');
+    await captureOutput('thumbnail-preview', 'library-pdf');
+    await open('/tool/gif-maker');
+    await pickSamples(['city.jpg', 'desert.jpg']);
+    await press('start-job');
+    await captureOutput('gif-preview', 'library-gif');
+  },
   async presets({ page, open, press, pickSamples, waitForTestId, capture }) {
     await open('/tool/convert');
     await pickSamples(['desert.jpg']);
