@@ -28,7 +28,7 @@ async function makeGifAtTenFps(): Promise<TestDevice> {
   );
   const device = await openTool('gif-maker', photos);
   await pressControl('panel-playback');
-  await pressControl('pace-animation');
+  await pressControl('timing-animation');
   await typeText('frame-rate-input', '10');
   await pressControl('start-job');
   await waitForOutput();

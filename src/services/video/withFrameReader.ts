@@ -1,10 +1,10 @@
-import { scaleSize } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
 import type { PixelBuffer, VideoInput } from '@/domain/media';
 
 import type { JobContext } from '../jobTask';
 
-/** Resolves to the upright frame that is displayed at `timeMs`. `width` is at most the video's. */
-type ReadFrame = (timeMs: number, width: number) => Promise<PixelBuffer>;
+/** Resolves to the upright frame that is displayed at `timeMs`. `size` is at most the video's. */
+type ReadFrame = (timeMs: number, size: Size) => Promise<PixelBuffer>;
 
 /** Opens `input` for the duration of `task`. One frame at a time is on disk. */
 export async function withFrameReader<Result>(
@@ -14,15 +14,14 @@ export async function withFrameReader<Result>(
 ): Promise<Result> {
   const reader = await device.videoFrames.openVideo(input.uri, signal);
   try {
-    return await task(async (timeMs, width) => {
+    return await task(async (timeMs, size) => {
       const outputUri = createFileUri('png');
       // Only the width constrains the frame: a rounded height could narrow it by a pixel.
-      await reader.writeFrames([{ timeMs, maxSize: { width, height: input.height }, outputUri }], signal);
-      const pixels = await device.imageCodec.decodePixels(
-        outputUri,
-        scaleSize(input, width / input.width),
+      await reader.writeFrames(
+        [{ timeMs, maxSize: { width: size.width, height: input.height }, outputUri }],
         signal,
       );
+      const pixels = await device.imageCodec.decodePixels(outputUri, size, signal);
       await device.files.deletePath(outputUri);
       return pixels;
     });

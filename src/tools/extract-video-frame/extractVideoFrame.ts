@@ -33,7 +33,7 @@ export async function extractVideoFrame(
   encoding: ImageEncoding,
 ): Promise<OutputFile> {
   const pixels = await withFrameReader(context, input, (readFrame) =>
-    readFrame(getFrameTimeMs(input, frameIndex), input.width),
+    readFrame(getFrameTimeMs(input, frameIndex), { width: input.width, height: input.height }),
   );
   const image = createSkiaImage(pixels);
   try {

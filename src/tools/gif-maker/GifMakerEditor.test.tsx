@@ -25,6 +25,13 @@ describe('from a clip', () => {
     expect(await readGifInfo(await makeGif(device))).toMatchObject({ width: 101, height: 57, pages: 5 });
   });
 
+  it('encodes a screen recording whose rounded width would exceed the height limit', async () => {
+    const device = await openTool('gif-maker', [createClip({ width: 886, height: 1920, durationMs: 100 })]);
+    await pressControl('panel-size');
+    await typeText('width-input', '591');
+    expect(await readGifInfo(await makeGif(device))).toMatchObject({ width: 591, height: 1280 });
+  });
+
   it('starts at the selected time', async () => {
     const device = await openTool('gif-maker', [createClip({ width: 64, height: 36, durationMs: 300 })]);
     await pressControl('trim-start-next');

@@ -17,14 +17,14 @@ import { createPhotoGifTask, type PhotoList } from './gifTasks';
 import { PhotoSeriesPreview } from './PhotoSeriesPreview';
 
 /** A slideshow is timed in seconds a photo, and an animation in frames a second. */
-const PACES = ['slideshow', 'animation'] as const;
+const TIMING_MODES = ['slideshow', 'animation'] as const;
 const DEFAULT_PHOTO_SECONDS = 1;
 
 export function PhotoGifEditor(): ReactElement {
   const { t } = useTranslation('gif');
   const [photos, setPhotos] = useState<PhotoList>([useImageInput(), ...useImageInputs().slice(1)]);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [pace, setPace] = useState<(typeof PACES)[number]>('slideshow');
+  const [timingMode, setTimingMode] = useState<(typeof TIMING_MODES)[number]>('slideshow');
   const [photoSeconds, setPhotoSeconds] = useState(DEFAULT_PHOTO_SECONDS);
   const [frameRate, setFrameRate] = useState(DEFAULT_FRAME_RATE);
   const [width, setWidth] = useState(DEFAULT_GIF_WIDTH);
@@ -32,7 +32,7 @@ export function PhotoGifEditor(): ReactElement {
   const [cropsPhotos, setCropsPhotos] = useState(true);
   const [firstPhoto] = photos;
   const size = useMemo(() => getGifSize(firstPhoto, width), [firstPhoto, width]);
-  const photoDurationMs = pace === 'slideshow' ? photoSeconds * 1000 : 1000 / frameRate;
+  const photoDurationMs = timingMode === 'slideshow' ? photoSeconds * 1000 : 1000 / frameRate;
   const job = useJob(
     useMemo(
       () => createPhotoGifTask(photos, { size, isLooping, photoDurationMs, cropsPhotos }),
@@ -48,12 +48,16 @@ export function PhotoGifEditor(): ReactElement {
     <>
       <ChipGroup
         label={t('maker.speed')}
-        options={PACES.map((value) => ({ value, label: t(`maker.${value}`), testID: `pace-${value}` }))}
-        value={pace}
-        onChange={setPace}
+        options={TIMING_MODES.map((value) => ({
+          value,
+          label: t(`maker.${value}`),
+          testID: `timing-${value}`,
+        }))}
+        value={timingMode}
+        onChange={setTimingMode}
       />
       <Card>
-        {pace === 'slideshow' ? (
+        {timingMode === 'slideshow' ? (
           <SliderField
             label={t('maker.photoSeconds')}
             testID="photo-seconds-input"

@@ -19,6 +19,6 @@ export function getGifSize(sourceSize: Size, requestedWidth: number): Size {
     sourceSize,
     clampNumber(requestedWidth, minimum, maximum) / sourceSize.width,
   );
-  // A very narrow source cannot be reduced below a width of 1 px.
+  // The rounded width, at least 1 px, can give a height above the limit.
   return { width, height: Math.min(height, MAX_LONG_SIDE_PX) };
 }

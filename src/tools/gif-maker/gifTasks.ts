@@ -36,10 +36,10 @@ function getItem<Item>(items: Item[], index: number): Item {
   return item;
 }
 
-/** Streams the frames of `request` into a new file that is named after `namesake`. */
+/** Streams the frames of `request` into a new file that is named after `input`. */
 async function writeGifFile(
   { device, signal, createFileUri, reportProgress }: JobContext,
-  namesake: MediaInput,
+  input: MediaInput,
   request: Omit<GifRequest, 'writeBytes' | 'onProgress'>,
 ): Promise<OutputFile> {
   const uri = createFileUri('gif');
@@ -54,7 +54,7 @@ async function writeGifFile(
   return {
     uri,
     format: 'gif',
-    baseName: createOutputBaseName(namesake.name, 'animated'),
+    baseName: createOutputBaseName(input.name, 'animated'),
     size: request.size,
   };
 }
@@ -71,7 +71,7 @@ export function createClipGifTask(
         size,
         delaysMs,
         isLooping,
-        readFrame: (frameIndex) => readFrame(getItem(timesMs, frameIndex), size.width),
+        readFrame: (frameIndex) => readFrame(getItem(timesMs, frameIndex), size),
       }),
     );
   // The system takes the video decoder away in the background, too.
