@@ -1,5 +1,5 @@
 import { Picture } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
@@ -16,6 +16,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { Rect, Size } from '@/domain/geometry';
 import type { ImageSource } from '@/domain/media';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLiveValue } from '@/hooks/useLiveValue';
 import { usePreviewImage, useScenePicture } from '@/hooks/useSkiaResources';
 import { toContentPoint, useZoom } from '@/hooks/useZoom';
 import { createImageScene } from '@/services/drawing/scene';
@@ -77,10 +78,8 @@ export function CropFrame({ source, rect, ratio, onChange, label }: CropFramePro
   );
   const zoom = useZoom(source, CONTENT_INSET_DP);
   const { viewport, contentSize } = zoom;
-  const liveRect = useSharedValue(rect);
+  const liveRect = useLiveValue(rect);
   const drag = useSharedValue({ rect, handle: { x: 0, y: 0 }, point: { x: 0, y: 0 } });
-
-  useEffect(() => liveRect.set(rect), [liveRect, rect]);
 
   const frame = useDerivedValue(() => {
     const { x, y, width, height } = liveRect.get();

@@ -30,8 +30,6 @@ export function CropEditor(): ReactElement {
   const [ratioOption, setRatioOption] = useState<RatioOption>('free');
   const [rect, setRect] = useState(() => toRect(input));
   const [invalidFields, setInvalidFields] = useState<RectField[]>([]);
-  // Changing the key remounts the fields, which discards their refused text.
-  const [fieldsKey, setFieldsKey] = useState(0);
 
   const originalRatio = input.width / input.height;
   const getRatio = (option: RatioOption): number | null => {
@@ -49,7 +47,6 @@ export function CropEditor(): ReactElement {
   function replaceRect(nextRect: Rect): void {
     setRect(nextRect);
     setInvalidFields([]);
-    setFieldsKey((key) => key + 1);
   }
 
   function selectRatio(option: RatioOption): void {
@@ -87,7 +84,7 @@ export function CropEditor(): ReactElement {
       }
     >
       <RatioPicker options={ratioOptions} value={ratioOption} onChange={selectRatio} />
-      <Card key={fieldsKey}>
+      <Card>
         {FIELD_ROWS.map((fields) => (
           <FieldColumns key={fields.join()}>
             {fields.map((field) => (

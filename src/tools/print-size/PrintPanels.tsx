@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { placeRect, resizeRect, type CropConstraints } from '@/components/crop/cropRect';
 import { FieldColumns } from '@/components/crop/FieldColumns';
+import { NudgeButtons } from '@/components/tool/NudgeButtons';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Note } from '@/components/ui/Notice';
 import { NumberField } from '@/components/ui/NumberField';
 import { RatioPicker } from '@/components/ui/RatioPicker';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { scaleSize, type Rect, type Size } from '@/domain/geometry';
+import { scaleSize, type Point, type Rect, type Size } from '@/domain/geometry';
 import { useImageInput } from '@/hooks/useToolInputs';
 
 import {
@@ -134,13 +135,6 @@ export function CustomPanel({
 /** One press moves the frame by this fraction of its size. */
 const MOVE_FRACTION = 0.05;
 
-const MOVE_BUTTONS = [
-  { id: 'left', icon: 'arrow-back', x: -1, y: 0 },
-  { id: 'up', icon: 'arrow-up', x: 0, y: -1 },
-  { id: 'down', icon: 'arrow-down', x: 0, y: 1 },
-  { id: 'right', icon: 'arrow-forward', x: 1, y: 0 },
-] as const;
-
 const SCALE_BUTTONS = [
   { id: 'shrink', icon: 'contract', scale: 0.9 },
   { id: 'enlarge', icon: 'expand', scale: 1 / 0.9 },
@@ -155,27 +149,17 @@ interface PositionPanelProps {
 /** The alternative to dragging the frame. */
 export function PositionPanel({ rect, constraints, onChange }: PositionPanelProps): ReactElement {
   const { t } = useTranslation('transform');
-  const step = scaleSize(rect, MOVE_FRACTION);
+
+  function moveFrame({ x, y }: Point): void {
+    const step = scaleSize(rect, MOVE_FRACTION);
+    const origin = { x: rect.x + x * step.width, y: rect.y + y * step.height };
+    onChange(placeRect(origin, rect, constraints.bounds));
+  }
+
   return (
     <View className="min-h-[140px] justify-center gap-4">
       <View className="flex-row justify-between">
-        {MOVE_BUTTONS.map(({ id, icon, x, y }) => (
-          <IconButton
-            key={id}
-            icon={icon}
-            label={t(`print.frame.${id}`)}
-            testID={`frame-${id}`}
-            onPress={() =>
-              onChange(
-                placeRect(
-                  { x: rect.x + x * step.width, y: rect.y + y * step.height },
-                  rect,
-                  constraints.bounds,
-                ),
-              )
-            }
-          />
-        ))}
+        <NudgeButtons onNudge={moveFrame} />
         {SCALE_BUTTONS.map(({ id, icon, scale }) => (
           <IconButton
             key={id}

@@ -53,7 +53,7 @@ it('prints the part of the photo inside the moved frame', async () => {
   const device = await openPrintSize('png');
   await pressControl('print-us-passport');
   await pressControl('panel-position');
-  for (let pressCount = 0; pressCount < 4; pressCount++) await pressControl('frame-left');
+  for (let pressCount = 0; pressCount < 4; pressCount++) await pressControl('nudge-left');
   expect(getPixel(await readPixels((await saveOutput(device)).bytes), 5, 5)).toEqual(CORNER_COLORS.topLeft);
 });
 
@@ -70,4 +70,13 @@ it('refuses a print above the pixel limit', async () => {
   await pressControl('panel-custom');
   await typeText('print-dpi', '2400');
   expect(await screen.findByTestId('error-message')).toHaveTextContent(/too large/);
+});
+
+it('asks for a lower DPI when the print would exceed the pixel limits', async () => {
+  await openPrintSize();
+  await pressControl('print-a4');
+  await pressControl('panel-custom');
+  await typeText('print-dpi', '2400');
+  expect(screen.getByTestId('error-message')).toHaveTextContent(/Lower the DPI/);
+  expect(screen.getByTestId('save-to-files')).toBeDisabled();
 });

@@ -1,4 +1,5 @@
 import { scaleSize, type Size } from '@/domain/geometry';
+import { MAX_PIXEL_COUNT, MAX_SIDE_PX } from '@/domain/limits';
 import type { NumberRule } from '@/domain/typedNumbers';
 
 export const LENGTH_UNITS = ['cm', 'mm', 'in'] as const;
@@ -76,6 +77,11 @@ export function findPreset(sizeMm: Size): PrintPreset | undefined {
 
 export function getPixelSize(sizeMm: Size, dpi: number): Size {
   return scaleSize(sizeMm, dpi / MILLIMETERS_PER_UNIT.in);
+}
+
+export function exceedsPixelLimits(sizeMm: Size, dpi: number): boolean {
+  const { width, height } = getPixelSize(sizeMm, dpi);
+  return width * height > MAX_PIXEL_COUNT || Math.max(width, height) > MAX_SIDE_PX;
 }
 
 /** Returns the density that `cropSize` provides at `sizeMm` if it is too low for a sharp print, otherwise null. */

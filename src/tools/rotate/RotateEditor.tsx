@@ -83,6 +83,7 @@ export function RotateEditor(): ReactElement {
           <ColorField
             label={t('rotate.background')}
             testID="background"
+            hidesLabel
             value={rotation.backgroundColor}
             onChange={(backgroundColor) => updateRotation({ backgroundColor })}
           />

@@ -61,5 +61,7 @@ export const scenarios: ScreenshotScenarios = {
     await page.getByTestId('print-height').fill('300');
     await waitForOutput();
     await capture('print-low-resolution');
+    await page.getByTestId('print-dpi').fill('2400');
+    await capture('print-too-large');
   },
 };
