@@ -34,14 +34,14 @@ export function planNextPass(plan: CompressionPlan, passes: MeasuredPass[]): Enc
 
   if (lastPass.byteCount > maxByteCount) {
     // Some encoders hold a quality floor whatever the bitrate, and only fewer pixels get below it.
-    const isLastChance =
+    const isFinalRetry =
       passes.length === MAX_PASS_COUNT - 1 && passes.every((pass) => pass.byteCount > maxByteCount);
     const videoBitrate = rescaleBitrate(
       lastPass,
-      maxByteCount * (isLastChance ? MIN_FILL_RATIO : TARGET_FILL_RATIO),
+      maxByteCount * (isFinalRetry ? MIN_FILL_RATIO : TARGET_FILL_RATIO),
     );
     if (videoBitrate <= 0) return null;
-    return { ...(isLastChance ? lowerResolution(lastPass.settings) : lastPass.settings), videoBitrate };
+    return { ...(isFinalRetry ? lowerResolution(lastPass.settings) : lastPass.settings), videoBitrate };
   }
   if (lastPass.byteCount >= maxByteCount * MIN_FILL_RATIO) return null;
 

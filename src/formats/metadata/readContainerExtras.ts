@@ -59,7 +59,7 @@ function containsVideo(bytes: Uint8Array): boolean {
   return false;
 }
 
-function namesGainMap(bytes: Uint8Array): boolean {
+function hasGainMapIdentifier(bytes: Uint8Array): boolean {
   return GAIN_MAP_PATTERN.test(readAscii(bytes, 0, GAIN_MAP_SEARCH_LENGTH));
 }
 
@@ -84,7 +84,7 @@ function readJpegExtras(bytes: Uint8Array): Partial<ContainerExtras> {
     ],
     hasGainMap:
       secondarySegments !== undefined &&
-      [...removedSegments, ...secondarySegments].some(({ payload }) => namesGainMap(payload)),
+      [...removedSegments, ...secondarySegments].some(({ payload }) => hasGainMapIdentifier(payload)),
     hasMotionVideo: containsVideo(trailer),
   };
 }
@@ -175,7 +175,7 @@ function readHeifExtras(bytes: Uint8Array): Partial<ContainerExtras> {
     embeddedBlocks: removedItems
       .filter(({ type }) => type === 'mime')
       .map(({ extents }) => ({ kind: 'xmp', bytes: concatBytes(extents) })),
-    hasGainMap: removedItems.some(({ type }) => type === 'tmap') || auxiliaryTypes.some(namesGainMap),
+    hasGainMap: removedItems.some(({ type }) => type === 'tmap') || auxiliaryTypes.some(hasGainMapIdentifier),
     hasMotionVideo: extraBoxes.some(({ type, payload }) => type === 'moov' || containsVideo(payload)),
   };
 }

@@ -118,8 +118,8 @@ export function readVideoContainer(handle: FileHandle): VideoContainer {
 
   const movieBox = fileBoxes.find(({ type }) => type === 'moov');
   if (!movieBox) {
-    const isCutShort = trailer.byteCount < LARGE_BOX_HEADER_LENGTH;
-    throw new AppError(isCutShort ? 'file-truncated' : 'file-damaged', 'Box moov is missing');
+    const isTruncated = trailer.byteCount < LARGE_BOX_HEADER_LENGTH;
+    throw new AppError(isTruncated ? 'file-truncated' : 'file-damaged', 'Box moov is missing');
   }
   const movie = loadFileBox(handle, movieBox);
   const tracks = listBoxes(movie.payload, 'trak').map(readTrack);

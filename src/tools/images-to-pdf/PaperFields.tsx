@@ -11,15 +11,15 @@ import { getPageLayout, MARGINS, PAPERS, type PageLayout, type PageOptions } fro
 
 const DIAGRAM_BOUNDS = { x: 0, y: 0, width: 52, height: 36 };
 
-/** A small sheet, with the photo's area in `color`. */
+/** A small page, with the photo's area in `color`. */
 function PageDiagram({ layout, color }: { layout: PageLayout; color: string }): ReactElement {
-  const sheet = getContainRect(layout.size, DIAGRAM_BOUNDS);
-  const scale = sheet.width / layout.size.width;
+  const pageRect = getContainRect(layout.size, DIAGRAM_BOUNDS);
+  const scale = pageRect.width / layout.size.width;
   return (
     <View className="justify-center" style={{ height: DIAGRAM_BOUNDS.height }}>
       <View
         className="items-center justify-center overflow-hidden rounded-sm"
-        style={{ width: sheet.width, height: sheet.height, backgroundColor: contentColors.white }}
+        style={{ width: pageRect.width, height: pageRect.height, backgroundColor: contentColors.white }}
       >
         <View
           style={{

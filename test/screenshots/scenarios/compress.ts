@@ -74,4 +74,16 @@ export const scenarios: ScreenshotScenarios = {
     await waitForOutput();
     await capture('pdf-result');
   },
+  async pdfMaxPages({ open, press, pickFiles, waitForOutput, capture }) {
+    await open('/tool/images-to-pdf');
+    const photoNames = ['beach', 'city', 'desert', 'forest', 'portrait'];
+    await pickFiles(
+      Array(4)
+        .fill(photoNames.map((name) => `dev/public/samples/${name}.jpg`))
+        .flat(),
+    );
+    await press('start-job');
+    await waitForOutput();
+    await capture('pdf-20-pages');
+  },
 };

@@ -1,3 +1,4 @@
+import { createGifBytes } from '../../support/gifFixtures';
 import type { ScreenshotScenarios } from '../ScreenshotScenario';
 
 export const scenarios: ScreenshotScenarios = {
@@ -9,6 +10,14 @@ export const scenarios: ScreenshotScenarios = {
     await press('start-job');
     await waitForOutput();
     await capture('gif-to-mp4-done');
+  },
+  async tooLarge({ open, pickBytes, waitForTestId, capture }) {
+    await open('/tool/gif-to-mp4');
+    await pickBytes([
+      { name: 'long.gif', bytes: createGifBytes(Array(3001).fill({ stripes: 'rgb' }), 12, 12) },
+    ]);
+    await waitForTestId('choose-another-gif');
+    await capture('gif-too-large');
   },
   async toPhotos({ open, press, pickSamples, waitForOutput, capture }) {
     await open('/tool/extract-gif-frames');

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { createVideoBytes, type VideoFixtureOptions } from '../../support/videoFixtures';
+import { createVideoBytes } from '../../support/videoFixtures';
 import type { ScreenshotScenarios } from '../ScreenshotScenario';
 
 /** Drags the center of an element sideways by `offsetX`. */
@@ -13,18 +13,6 @@ async function dragElement(page: Page, testId: string, offsetX: number): Promise
   await page.mouse.down();
   await page.mouse.move(x + offsetX, y, { steps: 8 });
   await page.mouse.up();
-}
-
-async function pickFixture(page: Page, options: VideoFixtureOptions): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByTestId('pick-files').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'clip.mp4',
-    mimeType: 'video/mp4',
-    buffer: Buffer.from(createVideoBytes(options)),
-  });
 }
 
 export const scenarios: ScreenshotScenarios = {
@@ -47,15 +35,16 @@ export const scenarios: ScreenshotScenarios = {
     await page.getByTestId('bitrate-input').fill('5');
     await capture('compress-video-invalid');
   },
-  async tooLong({ page, open, waitForTestId, capture }) {
+  async tooLong({ open, pickBytes, waitForTestId, capture }) {
     await open('/tool/compress-video');
-    await pickFixture(page, { durationMs: 1_200_000, byteCount: 17_000_000, hasAudio: false });
+    const bytes = createVideoBytes({ durationMs: 1_200_000, byteCount: 17_000_000, hasAudio: false });
+    await pickBytes([{ name: 'clip.mp4', bytes }]);
     await waitForTestId('open-trim-video');
     await capture('compress-video-too-long');
   },
-  async silent({ page, open, waitForTestId, capture }) {
+  async silent({ open, pickBytes, waitForTestId, capture }) {
     await open('/tool/mute-video');
-    await pickFixture(page, { hasAudio: false });
+    await pickBytes([{ name: 'clip.mp4', bytes: createVideoBytes({ hasAudio: false }) }]);
     await waitForTestId('error-message');
     await capture('mute-video-silent');
   },
