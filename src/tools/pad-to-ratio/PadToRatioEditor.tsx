@@ -65,6 +65,7 @@ export function PadToRatioEditor(): ReactElement {
         )}
         {options.background === 'color' && (
           <ColorField
+            hidesLabel
             label={t('common:fields.color')}
             value={options.color}
             onChange={(color) => changeOptions({ color })}

@@ -76,6 +76,7 @@ export function createStitchTask(options: StitchOptions, encoding: ImageEncoding
   const cellSides = layout.cells.map(({ width, height }) => Math.max(width, height));
   return {
     start: 'auto',
+    hidesSizeChange: true,
     steps: [
       {
         inputs,

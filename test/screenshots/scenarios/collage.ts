@@ -52,6 +52,9 @@ export const scenarios: ScreenshotScenarios = {
     await capture('collage-photos');
     await dragAlong(page, [0.5, 0.5]);
     await capture('collage-selected');
+    await press('position-photo');
+    await capture('collage-position');
+    await press('close-sheet');
     await press('panel-style');
     await press('mask-heart');
     await waitForOutput();
