@@ -8,6 +8,7 @@ import { useSelection } from '@/components/subject/useSelection';
 import { Card } from '@/components/ui/Card';
 import { SliderField } from '@/components/ui/SliderField';
 import { useSceneJob, type ExportSceneFactory } from '@/hooks/useSceneJob';
+import { flattenScene } from '@/services/drawing/rasterizeScene';
 import { createImageScene } from '@/services/drawing/scene';
 
 import { createBlurExportScene, createBlurPreviewScene, MAX_STRENGTH } from './blurScene';
@@ -22,15 +23,16 @@ function BlurEditor({ photo, matte }: SubjectEditorProps): ReactElement {
     () => createImageScene(photo, selection.scene.size),
     [photo, selection.scene.size],
   );
-  const scene = useMemo(
-    () => createBlurPreviewScene(photo, selection.scene, strength),
-    [photo, selection.scene, strength],
-  );
   const createScene = useCallback<ExportSceneFactory>(
     (image, _input, { device }) => createBlurExportScene(device, image, selection.scene, strength),
     [selection.scene, strength],
   );
   const sceneJob = useSceneJob(selection.isUnmarked ? null : createScene, 'blurred');
+  const isFlattened = sceneJob.formatField.value === 'jpeg';
+  const scene = useMemo(() => {
+    const blurredScene = createBlurPreviewScene(photo, selection.scene, strength);
+    return isFlattened ? flattenScene(blurredScene) : blurredScene;
+  }, [photo, selection.scene, strength, isFlattened]);
 
   return (
     <SubjectToolLayout

@@ -15,6 +15,7 @@ import { usePreviewImage } from '@/hooks/useSkiaResources';
 import { useImageInput } from '@/hooks/useToolInputs';
 import { useUndoHistory } from '@/hooks/useUndoHistory';
 import { useDevice } from '@/providers/ServicesProvider';
+import { flattenScene } from '@/services/drawing/rasterizeScene';
 
 import { COVER_STYLES, createCover, createRedactedScene, type CoverStyle } from './redactScene';
 import { RegionCanvas } from './RegionCanvas';
@@ -42,10 +43,6 @@ export function RedactEditor(): ReactElement {
     [device, photo, input, regions, style],
   );
   const covers = useAsyncResult(createCovers).value;
-  const scene = useMemo(
-    () => photo && createRedactedScene(photo, input, covers ?? []),
-    [photo, input, covers],
-  );
   const createScene = useMemo<ExportSceneFactory | null>(
     () =>
       createCovers && regions.length > 0
@@ -54,6 +51,11 @@ export function RedactEditor(): ReactElement {
     [createCovers, regions.length, input],
   );
   const { job, formatField } = useSceneJob(createScene, 'hidden');
+  const isFlattened = formatField.value === 'jpeg';
+  const scene = useMemo(() => {
+    const redactedScene = photo && createRedactedScene(photo, input, covers ?? []);
+    return redactedScene && isFlattened ? flattenScene(redactedScene) : redactedScene;
+  }, [photo, input, covers, isFlattened]);
 
   function setRegion(index: number, region: Rect): void {
     history.update((previous) => [...previous.slice(0, index), region, ...previous.slice(index + 1)]);
