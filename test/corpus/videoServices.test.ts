@@ -10,7 +10,7 @@ import { readVideoMetadata } from '@/formats/video/readVideoMetadata';
 import { readVideoStructure } from '@/formats/video/readVideoStructure';
 import { compressVideo } from '@/services/video/compressVideo';
 import { copyVideo } from '@/services/video/copyVideo';
-import { transcodeVideo } from '@/services/video/transcodeVideo';
+import { trimVideo } from '@/services/video/trimVideo';
 import { withFile } from '@/services/withFile';
 
 import { createFfmpegFrameExtractor, createFfmpegVideoCodec } from '../device/ffmpegVideoCodec';
@@ -207,7 +207,7 @@ it('compresses, without sound, a video whose sound outlasts its picture', async 
 
 it('trims with no visible loss', async () => {
   const { outputPath } = await runWithFfmpeg(PORTRAIT_VIDEO_PATH, (context, input, createOutputUri) =>
-    transcodeVideo(context, input, planTrim(input, { startMs: 1000, endMs: 3000 }), createOutputUri),
+    trimVideo(context, input, planTrim(input, { startMs: 1000, endMs: 3000 }), createOutputUri),
   );
   const filter = '[0:v]settb=1/30,setpts=N[a];[1:v]settb=1/30,setpts=N[b];[a][b]ssim=shortest=1';
   const { stderr } = spawnSync('ffmpeg', [
@@ -232,7 +232,7 @@ it.each(corpusVideos)(
   async ({ absolutePath }) => {
     const { input, outputPath } = await runWithFfmpeg(absolutePath, (context, source, createOutputUri) => {
       const settings = planTrim(source, { startMs: 0, endMs: source.durationMs / 2 });
-      return transcodeVideo(context, source, settings, createOutputUri);
+      return trimVideo(context, source, settings, createOutputUri);
     });
     expect(await files.getSize(toUri(outputPath))).toBeLessThan(input.byteCount);
   },

@@ -25,7 +25,12 @@ export function getEncodedSize(size: Size, maxShortSide = Infinity): Size {
   return { width: scaleSide(size.width), height: scaleSide(size.height) };
 }
 
-export function estimateByteCount(settings: EncodeSettings): number {
+/** Without MUXER_RESERVED_BYTE_COUNT, which only Android adds. */
+export function estimateContentByteCount(settings: EncodeSettings): number {
   const bitrate = settings.videoBitrate + (settings.audioBitrate ?? 0) + INDEX_BITRATE;
-  return Math.round(MUXER_RESERVED_BYTE_COUNT + (bitrate * getDurationSeconds(settings)) / 8);
+  return Math.round((bitrate * getDurationSeconds(settings)) / 8);
+}
+
+export function estimateByteCount(settings: EncodeSettings): number {
+  return MUXER_RESERVED_BYTE_COUNT + estimateContentByteCount(settings);
 }

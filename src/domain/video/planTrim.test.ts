@@ -1,5 +1,5 @@
-import { estimateByteCount, MUXER_RESERVED_BYTE_COUNT } from './encodeSettings';
-import { planTrim } from './planTrim';
+import { estimateContentByteCount } from './encodeSettings';
+import { planTrim, planTrimRetry } from './planTrim';
 
 const SOURCE = {
   width: 1081,
@@ -48,9 +48,9 @@ it.each([
   expect(planTrim(SOURCE, range)).toMatchObject(expected);
 });
 
-it.each([true, false])('plans half of a video below 85%% of its size (isH264 %s)', (isH264) => {
+it.each([true, false])('plans half of a video below its size (isH264 %s)', (isH264) => {
   const settings = planTrim({ ...SOURCE, isH264 }, { startMs: 0, endMs: 5000 });
-  expect(estimateByteCount(settings) - MUXER_RESERVED_BYTE_COUNT).toBeLessThan(SOURCE.byteCount * 0.85);
+  expect(estimateContentByteCount(settings)).toBeLessThan(SOURCE.byteCount);
 });
 
 it('keeps the bitrates of an H.264 source that loses little of its length', () => {
@@ -58,4 +58,13 @@ it('keeps the bitrates of an H.264 source that loses little of its length', () =
     videoBitrate: 12_000_000,
     audioBitrate: 160_000,
   });
+});
+
+it.each([
+  ['stays below the source', 5000, 23_000_000, undefined],
+  ['outgrows the source', 5000, 27_000_000, 17_280_000],
+  ['was planned above the source', 10_000, 27_000_000, undefined],
+])('plans the retry of a pass that %s', (_case, endMs, measuredBitrate, expectedBitrate) => {
+  const settings = planTrim(SOURCE, { startMs: 0, endMs });
+  expect(planTrimRetry(SOURCE, settings, measuredBitrate)?.videoBitrate).toBe(expectedBitrate);
 });

@@ -4,9 +4,10 @@ import { getEncodedSize, type EncodeSettings } from './encodeSettings';
 import { MIN_TRIM_DURATION_MS, type TimeRange } from './timeRange';
 
 /** Multiples of the source's bitrate. H.264 needs more bits than HEVC, VP9 or AV1 for the same picture. */
-const BITRATE_FACTORS = { h264: { minimum: 1, maximum: 1.5 }, other: { minimum: 1.5, maximum: 2 } };
-/** The share of the source's size that a plan stays within, since an encoder may overshoot by a sixth. */
-const MAX_SIZE_SHARE = 0.85;
+const MIN_BITRATE_FACTORS = { h264: 1, other: 1.5 };
+const MAX_BITRATE_FACTOR = 2;
+/** The share of the source's size that a plan stays within, unless the minimum factor exceeds it. */
+const MAX_SIZE_SHARE = 0.9;
 /** Above this, for each pixel of each frame, re-encoding leaves no visible trace. */
 const TRANSPARENT_BITS_PER_PIXEL = 0.5;
 const MAX_HARDWARE_BITRATE = 100_000_000;
@@ -23,8 +24,8 @@ type TrimSource = Pick<
 
 /** A second generation gets as much headroom as the removed part pays for. */
 function getBitrateFactor(source: TrimSource, lengthMs: number): number {
-  const { minimum, maximum } = BITRATE_FACTORS[source.isH264 ? 'h264' : 'other'];
-  return clampNumber((MAX_SIZE_SHARE * source.durationMs) / lengthMs, minimum, maximum);
+  const minFactor = MIN_BITRATE_FACTORS[source.isH264 ? 'h264' : 'other'];
+  return clampNumber((MAX_SIZE_SHARE * source.durationMs) / lengthMs, minFactor, MAX_BITRATE_FACTOR);
 }
 
 function planVideoBitrate(source: TrimSource, factor: number): number {
@@ -40,7 +41,7 @@ function planAudioBitrate(source: TrimSource, factor: number): number {
 
 /**
  * Plans a cut at exact frames with no visible loss. `range` is clamped to the video, and to at least
- * MIN_TRIM_DURATION_MS. `estimateByteCount` gives the expected size of the result.
+ * MIN_TRIM_DURATION_MS. `estimateContentByteCount` gives the expected size of the result.
  */
 export function planTrim(source: TrimSource, range: TimeRange): EncodeSettings {
   const minDurationMs = Math.min(MIN_TRIM_DURATION_MS, source.durationMs);
@@ -55,4 +56,19 @@ export function planTrim(source: TrimSource, range: TimeRange): EncodeSettings {
     startMs,
     endMs,
   };
+}
+
+/**
+ * Returns the settings of a second pass when only the encoder's overshoot made the video track larger than
+ * the source's, otherwise null.
+ */
+export function planTrimRetry(
+  source: TrimSource,
+  settings: EncodeSettings,
+  measuredBitrate: number,
+): EncodeSettings | null {
+  const { videoBitrate, startMs, endMs } = settings;
+  const sameSizeBitrate = (source.videoBitrate * source.durationMs) / (endMs - startMs);
+  if (measuredBitrate <= sameSizeBitrate || videoBitrate >= sameSizeBitrate) return null;
+  return { ...settings, videoBitrate: Math.floor((videoBitrate * videoBitrate) / measuredBitrate) };
 }

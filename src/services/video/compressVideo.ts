@@ -13,7 +13,7 @@ import { readVideoStructure } from '@/formats/video/readVideoStructure';
 import { withFile } from '../withFile';
 import { copyVideo } from './copyVideo';
 import { transcodeVideo } from './transcodeVideo';
-import type { CreateOutputUri, VideoJobContext, VideoOutputFile } from './videoJob';
+import { limitProgress, type CreateOutputUri, type VideoJobContext, type VideoOutputFile } from './videoJob';
 
 /** Pass N fills the progress from entry N to entry N + 1. Most jobs end after the first pass. */
 const PASS_PROGRESS_BOUNDS = [0, 0.85, 0.96, 0.99];
@@ -33,13 +33,6 @@ interface CompressionJob {
 
 interface Pass extends MeasuredPass {
   output: VideoOutputFile;
-}
-
-function limitProgress(context: VideoJobContext, start = 0, end = 1): VideoJobContext {
-  return {
-    ...context,
-    reportProgress: (fraction) => context.reportProgress(Math.min(end, start + fraction * (end - start))),
-  };
 }
 
 async function runPass(job: CompressionJob, settings: EncodeSettings, passIndex: number): Promise<Pass> {

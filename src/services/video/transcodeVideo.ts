@@ -17,9 +17,8 @@ import { withStallTimeout } from './withStallTimeout';
 const FREE_SPACE_FACTOR = 1.25;
 
 /**
- * Encodes `input` once, and checks the output's tracks, size and duration. With the settings of
- * `planTrim`, this is all of Trim Video. Throws the codes of `VideoCodec`, `encoder-stalled` and
- * `not-enough-space`, and then leaves no file.
+ * Encodes `input` once, and checks the output's tracks, size and duration. Throws the codes of
+ * `VideoCodec`, `encoder-stalled` and `not-enough-space`, and then leaves no file.
  */
 export async function transcodeVideo(
   { files, videoCodec, signal, reportProgress }: VideoJobContext,

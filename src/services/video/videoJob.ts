@@ -24,3 +24,11 @@ export async function assertFreeSpace(files: FileStore, requiredByteCount: numbe
     throw new AppError('not-enough-space', `${requiredByteCount} bytes required, ${freeByteCount} free`);
   }
 }
+
+/** Returns `context` with its progress mapped to the range from `start` to `end`. */
+export function limitProgress(context: VideoJobContext, start = 0, end = 1): VideoJobContext {
+  return {
+    ...context,
+    reportProgress: (fraction) => context.reportProgress(Math.min(end, start + fraction * (end - start))),
+  };
+}

@@ -6,13 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { TrimField, type TrimSelection } from '@/components/video/TrimField';
 import { ValueRow } from '@/components/video/ValueRow';
 import { FittedImage, VideoPreview } from '@/components/video/VideoPreview';
-import { estimateByteCount } from '@/domain/video/encodeSettings';
+import { estimateContentByteCount } from '@/domain/video/encodeSettings';
 import { planTrim } from '@/domain/video/planTrim';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useJob } from '@/hooks/useJob';
 import { useVideoInput } from '@/hooks/useToolInputs';
 import { createVideoTask } from '@/services/video/createVideoTask';
-import { transcodeVideo } from '@/services/video/transcodeVideo';
+import { trimVideo } from '@/services/video/trimVideo';
 
 export function TrimVideoEditor(): ReactElement {
   const { t } = useTranslation('video');
@@ -24,12 +24,12 @@ export function TrimVideoEditor(): ReactElement {
     useMemo(
       () =>
         createVideoTask(input, { nameSuffix: 'trimmed', usesEncoder: true }, (context, createOutputUri) =>
-          transcodeVideo(context, input, settings, createOutputUri),
+          trimVideo(context, input, settings, createOutputUri),
         ),
       [input, settings],
     ),
   );
-  const expectedSize = t('aboutSize', { size: formatFileSize(estimateByteCount(settings)) });
+  const expectedSize = t('aboutSize', { size: formatFileSize(estimateContentByteCount(settings)) });
 
   // The input stays in the preview after the job, so that the handles can be moved again.
   const preview =
