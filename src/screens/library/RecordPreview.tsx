@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { lazy, Suspense, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { ImagePreview } from '@/components/preview/ImagePreview';
 import { PreviewPlaceholder } from '@/components/preview/PreviewPlaceholder';
@@ -18,11 +18,19 @@ import type { OutputRecord } from '@/stores/outputRepository';
 import { findRecordFormat, getRecordFile } from './recordFiles';
 
 const TEXT_PREVIEW_BYTE_COUNT = 40_000;
-const TEXT_STYLE = {
-  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-  fontSize: 9,
-  lineHeight: 11,
-};
+const MONOSPACE_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
+/** Multiples of the font size. */
+const CHARACTER_CELL = { width: 0.61, height: 1.2 };
+const MAX_FONT_SIZE = 14;
+/** The screen's gutters and the preview's padding. */
+const TEXT_INSET_DP = 56;
+
+/** Fits the longest line into `width`, so that ASCII art shows whole. */
+function getFittedTextStyle(text: string, width: number): TextStyle {
+  const columnCount = text.split('\n').reduce((count, line) => Math.max(count, line.length), 1);
+  const fontSize = Math.min(MAX_FONT_SIZE, width / columnCount / CHARACTER_CELL.width);
+  return { fontFamily: MONOSPACE_FAMILY, fontSize, lineHeight: fontSize * CHARACTER_CELL.height };
+}
 
 /** Lazy, so that launching the app does not evaluate the video player. */
 const VideoPreview = lazy(async () => ({
@@ -31,6 +39,7 @@ const VideoPreview = lazy(async () => ({
 
 function TextPreview({ uri }: { uri: string }): ReactElement {
   const { files } = useDevice();
+  const { width } = useWindowDimensions();
   const { value: text, error } = useAsyncResult(
     useCallback(
       () => withFile(files, uri, 'read', (handle) => strFromU8(handle.read(0, TEXT_PREVIEW_BYTE_COUNT))),
@@ -39,9 +48,9 @@ function TextPreview({ uri }: { uri: string }): ReactElement {
   );
   if (text === null) return <PreviewPlaceholder hasFailed={error !== null} />;
   return (
-    <ScrollView testID="text-preview" indicatorStyle="white">
-      <ScrollView horizontal indicatorStyle="white" contentContainerClassName="p-3">
-        <AppText style={TEXT_STYLE}>{text}</AppText>
+    <ScrollView testID="text-preview" indicatorStyle="white" contentContainerClassName="grow justify-center">
+      <ScrollView horizontal indicatorStyle="white" className="grow-0" contentContainerClassName="p-3">
+        <AppText style={getFittedTextStyle(text, width - TEXT_INSET_DP)}>{text}</AppText>
       </ScrollView>
     </ScrollView>
   );
