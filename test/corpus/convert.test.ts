@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
+import { writeExternalFiles } from '@test/device/fakeExchange';
 import { toPath } from '@test/device/nodeFileStore';
 import { createServiceHarness } from '@test/support/serviceHarness';
 import sharp from 'sharp';
@@ -9,50 +10,64 @@ import { convertImage } from '@/tools/convert/convertImage';
 
 import { corpusImages, getCorpusPath } from './manifest';
 
-const REDUCED_SIDE = 32;
+const MAX_REDUCED_SIDE = 32;
+const MIN_REDUCTION_FACTOR = 4;
 const MAX_MEAN_DIFFERENCE = 12;
 /** HDR and profile-less CMYK have no single correct sRGB rendering. */
 const COLOR_EXEMPTION = /hdr-10-bit|cmyk-no-profile/;
 
-/** Decodes with neither Skia nor the app's TIFF reader: ffmpeg for BMP, libheif for HEIC, libvips for the rest. */
+/** sharp's build has no 10-bit AV1 decoder. */
+const TEN_BIT_AVIF = /10-bit.*\.avif$/;
+
+function decodeWithFfmpeg(filePath) {
+  const ffmpegArguments = [
+    '-v',
+    'error',
+    '-i',
+    filePath,
+    ...'-compression_level 0 -f image2pipe -c:v png -'.split(' '),
+  ];
+  return execFileSync('ffmpeg', ffmpegArguments, { maxBuffer: 1e9 });
+}
+
+/** Makes the test codec read the pixels of every AVIF from ffmpeg's decode of `filePath`. */
+function substituteAvifDecoder({ imageCodec }, filePath) {
+  const [decodedCopy] = writeExternalFiles([{ name: 'decoded', bytes: decodeWithFfmpeg(filePath) }]);
+  const { decodePixels } = imageCodec;
+  imageCodec.decodePixels = (uri, ...rest) =>
+    decodePixels(uri.endsWith('.avif') ? decodedCopy.uri : uri, ...rest);
+}
+
+/** Decodes with neither Skia nor the app's TIFF reader, but with ffmpeg, libheif or libvips. */
 async function openIndependently(filePath, format) {
-  if (format === 'bmp') {
-    const ffmpegArguments = [
-      '-v',
-      'error',
-      '-i',
-      filePath,
-      '-compression_level',
-      '0',
-      '-f',
-      'image2pipe',
-      '-c:v',
-      'png',
-      '-',
-    ];
-    return sharp(execFileSync('ffmpeg', ffmpegArguments, { maxBuffer: 1e9 }));
-  }
+  if (format === 'bmp' || TEN_BIT_AVIF.test(filePath)) return sharp(decodeWithFfmpeg(filePath));
   if (format !== 'heic') return sharp(filePath).autoOrient();
   const { data, width, height } = await globalThis.decodeHeic({ buffer: readFileSync(filePath) });
   return sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } });
 }
 
-const reduceOnWhite = (image) =>
-  image
+function reduceOnWhite(image, { displayWidth, displayHeight }) {
+  const side = Math.min(
+    MAX_REDUCED_SIDE,
+    Math.ceil(Math.min(displayWidth, displayHeight) / MIN_REDUCTION_FACTOR),
+  );
+  return image
     .clone()
     .flatten({ background: 'white' })
-    .resize(REDUCED_SIDE, REDUCED_SIDE, { fit: 'fill' })
+    .resize(side, side, { fit: 'fill' })
     .toColorspace('srgb')
     .raw({ depth: 'uchar' })
     .toBuffer();
+}
 
 describe.each(corpusImages)('$path', (file) => {
   let harness, input, expectedPixels;
 
   beforeAll(async () => {
     harness = await createServiceHarness();
+    if (TEN_BIT_AVIF.test(file.path)) substituteAvifDecoder(harness.device, file.absolutePath);
     input = await harness.importImage(readFileSync(file.absolutePath), 'photo.jpeg');
-    expectedPixels = await reduceOnWhite(await openIndependently(file.absolutePath, file.format));
+    expectedPixels = await reduceOnWhite(await openIndependently(file.absolutePath, file.format), file);
   });
 
   afterAll(async () => {
@@ -65,7 +80,7 @@ describe.each(corpusImages)('$path', (file) => {
       convertImage(context, input, { format, quality: 85, keepsMetadata: false }),
     );
     const image = await openIndependently(toPath(output.uri), format);
-    const pixels = await reduceOnWhite(image);
+    const pixels = await reduceOnWhite(image, file);
     const meanDifference =
       pixels.reduce((sum, value, index) => sum + Math.abs(value - expectedPixels[index]), 0) / pixels.length;
 
