@@ -32,7 +32,7 @@ const PANELS = ['presets', 'custom', 'position'] as const;
 const PRINT_FORMATS = ['jpeg', 'png'] as const;
 
 export function PrintSizeEditor(): ReactElement {
-  const { t } = useTranslation('transform');
+  const { t } = useTranslation(['transform', 'common']);
   const { formatNumber } = useFormatters();
   const input = useImageInput();
   const quality = useSetting('defaultJpgQuality');
@@ -103,7 +103,14 @@ export function PrintSizeEditor(): ReactElement {
         <PositionPanel rect={rect} constraints={{ bounds: input, ratio }} onChange={updateRect} />
       )}
       {/* Below the fields, so that a notice never moves the one being typed in. */}
-      {isTooLarge && <Notice tone="error" testID="error-message" message={t('print.tooLarge')} />}
+      {isTooLarge && (
+        <Notice
+          tone="error"
+          testID="error-message"
+          title={t('common:errors.output-too-large.title')}
+          message={t('print.tooLarge')}
+        />
+      )}
       {lowDpi !== null && (
         <Notice tone="warning" testID="low-resolution" message={t('print.lowResolution', { dpi: lowDpi })} />
       )}
