@@ -14,7 +14,7 @@ export function getEditFormat(input: ImageInput): EditFormat {
 /** Below this quality, a second encoding adds visible artifacts. */
 const MIN_EDIT_QUALITY = 60;
 
-const LOSSLESS_WEBP_QUALITY = 100;
+export const LOSSLESS_WEBP_QUALITY = 100;
 
 /**
  * A lossless WebP stays lossless. `defaultQuality` is limited to that of a JPG input, because a higher

@@ -1,5 +1,6 @@
 import { createPhotoBytes, getPixel, readPixels } from '@test/support/imageFixtures';
 import { createServiceHarness } from '@test/support/serviceHarness';
+import sharp from 'sharp';
 
 import { encodeImage } from './encodeImage';
 
@@ -61,4 +62,12 @@ it('refuses a WebP with a side over 16,383 px', async () => {
     code: 'output-side-too-long',
     values: { limit: 16_383 },
   });
+});
+
+it('writes an icon as a lossless WebP when that is smaller', async () => {
+  const stripes = Buffer.from(Array(128).fill([255, 0, 0, 0, 0, 255]).flat());
+  const source = await sharp(stripes, { raw: { width: 16, height: 16, channels: 3 } })
+    .png()
+    .toBuffer();
+  expect(await readPixels((await convertBytes(source, 'webp')).bytes)).toEqual(await readPixels(source));
 });

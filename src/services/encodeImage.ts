@@ -1,10 +1,12 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import type { Device } from '@/domain/device/Device';
 import { throwIfAborted } from '@/domain/errors';
 import type { WritableImageFormat } from '@/domain/fileFormats';
 import { limitSize, type Size } from '@/domain/geometry';
 import { assertOutputSize } from '@/domain/limits';
 import type { ImageInput, ImageSource } from '@/domain/media';
+import { LOSSLESS_WEBP_QUALITY } from '@/domain/outputFormats';
 import type { OutputFile } from '@/domain/outputs';
 import { writeBmp } from '@/formats/writeBmp';
 import { writeTiff } from '@/formats/writeTiff';
@@ -24,6 +26,7 @@ export type EncodedImage = Pick<OutputFile, 'uri' | 'format' | 'preview'> & { si
 
 const PREVIEW_FILE_SIDE_PX = 1440;
 const PREVIEW_FILE_QUALITY = 90;
+const MAX_ICON_PIXEL_COUNT = 256 * 256;
 const SWAP_RED_AND_BLUE = [0, 0, 1, 0, 0, 0, 1, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0, 1, 0];
 
 /** Read back as RGBA, the returned scene gives the BGRA rows of `scene`. */
@@ -38,6 +41,14 @@ function createBgraScene(scene: Scene): Scene {
       canvas.restore();
     },
   };
+}
+
+/** Lossy WebP smears the colors of icons and pixel art, for which the lossless file is often smaller too. */
+async function encodeWebp(device: Device, scene: Scene, quality: number): Promise<Uint8Array> {
+  const bytes = await encodeScene(device, scene, 'webp', quality);
+  if (scene.size.width * scene.size.height > MAX_ICON_PIXEL_COUNT) return bytes;
+  const losslessBytes = await encodeScene(device, scene, 'webp', LOSSLESS_WEBP_QUALITY);
+  return losslessBytes.length <= bytes.length ? losslessBytes : bytes;
 }
 
 async function writeSceneFile(
@@ -55,6 +66,8 @@ async function writeSceneFile(
       );
     case 'tiff':
       return device.files.writeBytes(uri, writeTiff(await readScenePixels(device, scene)));
+    case 'webp':
+      return device.files.writeBytes(uri, await encodeWebp(device, scene, quality));
     case 'heic': {
       const sourceUri = context.createFileUri('png');
       await writeSceneFile(context, flattenScene(scene), { format: 'png', quality }, sourceUri);
