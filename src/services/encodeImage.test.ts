@@ -64,7 +64,7 @@ it('refuses a WebP with a side over 16,383 px', async () => {
   });
 });
 
-it('writes an icon as a lossless WebP when that is smaller', async () => {
+it('writes an icon as a lossless WebP when that costs little space', async () => {
   const stripes = Buffer.from(Array(128).fill([255, 0, 0, 0, 0, 255]).flat());
   const source = await sharp(stripes, { raw: { width: 16, height: 16, channels: 3 } })
     .png()

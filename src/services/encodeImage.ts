@@ -27,6 +27,7 @@ export type EncodedImage = Pick<OutputFile, 'uri' | 'format' | 'preview'> & { si
 const PREVIEW_FILE_SIDE_PX = 1440;
 const PREVIEW_FILE_QUALITY = 90;
 const MAX_ICON_PIXEL_COUNT = 256 * 256;
+const NEGLIGIBLE_BYTE_COUNT = 500;
 const SWAP_RED_AND_BLUE = [0, 0, 1, 0, 0, 0, 1, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0, 1, 0];
 
 /** Read back as RGBA, the returned scene gives the BGRA rows of `scene`. */
@@ -43,12 +44,12 @@ function createBgraScene(scene: Scene): Scene {
   };
 }
 
-/** Lossy WebP smears the colors of icons and pixel art, for which the lossless file is often smaller too. */
+/** Lossy WebP smears the colors of icons and pixel art, for which the lossless file is often no larger. */
 async function encodeWebp(device: Device, scene: Scene, quality: number): Promise<Uint8Array> {
   const bytes = await encodeScene(device, scene, 'webp', quality);
   if (scene.size.width * scene.size.height > MAX_ICON_PIXEL_COUNT) return bytes;
   const losslessBytes = await encodeScene(device, scene, 'webp', LOSSLESS_WEBP_QUALITY);
-  return losslessBytes.length <= bytes.length ? losslessBytes : bytes;
+  return losslessBytes.length - bytes.length <= NEGLIGIBLE_BYTE_COUNT ? losslessBytes : bytes;
 }
 
 async function writeSceneFile(
