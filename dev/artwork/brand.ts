@@ -24,7 +24,7 @@ function drawStitches(color: string): string {
 }
 
 function drawMark(): string {
-  const picture = [
+  const artwork = [
     fillVerticalGradient(PHOTO_WINDOW, 198, 480, ['#7c3aed', '#f43f7e', '#ffb347']),
     drawCircle(572, 306, 50, '#fff3c9'),
     fillVerticalGradient(FAR_MOUNTAINS, 330, 560, ['#5b21b6', '#1e1060']),
@@ -32,7 +32,7 @@ function drawMark(): string {
   return [
     transformMarkup(
       PHOTO_TRANSFORM,
-      fillVerticalGradient(PHOTO_FRAME, 420, 560, ['#ffffff', '#c9d8e8']) + clipMarkup(PHOTO_WINDOW, picture),
+      fillVerticalGradient(PHOTO_FRAME, 420, 560, ['#ffffff', '#c9d8e8']) + clipMarkup(PHOTO_WINDOW, artwork),
     ),
     fillLinearGradient(POCKET, {
       from: [380, 500],
