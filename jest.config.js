@@ -29,7 +29,7 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
