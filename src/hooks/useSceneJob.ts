@@ -60,10 +60,11 @@ export function useSceneJob(
         const file = await renderScene(context, scene, {
           format: getFormat(input),
           quality: getEditQuality(input, getFormat(input), quality),
+          isOpaque: !addsAlpha && !input.hasAlphaChannel,
         });
         return { ...file, baseName: createOutputBaseName(input.name, nameSuffix) };
       }),
-    [inputs, createScene, getFormat, quality, nameSuffix],
+    [inputs, createScene, getFormat, quality, nameSuffix, addsAlpha],
   );
 
   const hasAlpha = addsAlpha || inputs.some((input) => input.hasAlpha);

@@ -11,7 +11,7 @@ import type { OutputFile } from '@/domain/outputs';
 import { writeBmp } from '@/formats/writeBmp';
 import { writeTiff } from '@/formats/writeTiff';
 
-import { encodeScene, flattenScene, readScenePixels } from './drawing/rasterizeScene';
+import { encodeOpaquePng, encodeScene, flattenScene, readScenePixels } from './drawing/rasterizeScene';
 import { createImageScene, resizeScene, type Scene } from './drawing/scene';
 import type { JobContext } from './jobTask';
 
@@ -19,6 +19,8 @@ export interface ImageEncoding {
   format: WritableImageFormat;
   /** 1 to 100. Lossless formats ignore it. */
   quality: number;
+  /** The scene has no transparency, so a PNG needs no alpha channel. */
+  isOpaque?: boolean;
 }
 
 /** An output file that still needs its `baseName`. */
@@ -55,10 +57,11 @@ async function encodeWebp(device: Device, scene: Scene, quality: number): Promis
 async function writeSceneFile(
   context: JobContext,
   scene: Scene,
-  { format, quality }: ImageEncoding,
+  { format, quality, isOpaque }: ImageEncoding,
   uri: string,
 ): Promise<void> {
   const { device, signal } = context;
+  if (format === 'png' && isOpaque) return device.files.writeBytes(uri, await encodeOpaquePng(device, scene));
   switch (format) {
     case 'bmp':
       return device.files.writeBytes(

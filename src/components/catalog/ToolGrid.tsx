@@ -9,8 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ToolDefinition } from '@/domain/toolDefinition';
 import { colors, MAX_CONTENT_WIDTH, sectionColors } from '@/theme/tokens';
 
-/** At the default text size. Larger text gives fewer columns. */
-const MIN_COLUMN_WIDTH = 160;
+/** Fits the longest word of a tool's name at the default text size. Larger text gives fewer columns. */
+const MIN_COLUMN_WIDTH = 180;
 
 interface ToolGridProps {
   tools: ToolDefinition[];
@@ -22,15 +22,15 @@ interface ToolGridProps {
 export function ToolGrid({ tools, showsImages, onOpen }: ToolGridProps): ReactElement {
   const { t } = useTranslation('tools');
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(
-    1,
-    Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale * 0.85))),
+  const fittingCount = Math.floor(
+    Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale * 0.9)),
   );
+  const columnCount = Math.max(showsImages && tools[0]?.cardImage ? 2 : 1, fittingCount);
 
   function renderCard(tool: ToolDefinition, index: number): ReactElement {
     const image = showsImages ? tool.cardImage : undefined;
-    // A card that is alone in the last row spans it, instead of leaving a hole.
-    const isAlone = !image && index === tools.length - 1 && index % columnCount === 0;
+    // A card that is alone in its row spans it, instead of leaving a hole.
+    const isAlone = !image && index % columnCount === 0 && (columnCount === 1 || index === tools.length - 1);
     const layout = isAlone ? 'flex-row items-center gap-3' : 'gap-2.5';
     return (
       <View key={tool.id} className="p-[5px]" style={{ width: `${isAlone ? 100 : 100 / columnCount}%` }}>

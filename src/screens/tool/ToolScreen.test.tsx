@@ -6,10 +6,12 @@ import {
   openTool,
   pressControl,
   renderApp,
+  saveOutput,
   typeText,
   waitForOutput,
 } from '@test/support/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
+import sharp from 'sharp';
 
 import { convertTool } from '@/tools/convert/definition';
 
@@ -76,4 +78,12 @@ it('shows the recovery screen after an unexpected error, and recovers from it', 
   await pressControl('recover');
   expect(await screen.findByTestId('pick-files')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+it('adds no alpha channel to a PNG that it edits', async () => {
+  const device = await openTool('flip', [await createPhoto()]);
+  expect(await sharp((await saveOutput(device)).bytes).metadata()).toMatchObject({
+    format: 'png',
+    hasAlpha: false,
+  });
 });

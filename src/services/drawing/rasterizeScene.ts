@@ -42,20 +42,25 @@ function rasterizePicture(picture: SkPicture, size: Size, encoding: SkiaEncoding
   }
 }
 
-async function rasterizeScene(
-  device: Device,
+async function runOnPicture(
   scene: Scene,
-  encoding: SkiaEncoding | null,
+  render: (picture: SkPicture, size: Size) => Promise<Uint8Array | null>,
 ): Promise<Uint8Array> {
   const { width, height } = scene.size;
   const picture = recordScene(scene);
   try {
-    const bytes = await device.renderExecutor.run(rasterizePicture, picture, { width, height }, encoding);
+    const bytes = await render(picture, { width, height });
     if (!bytes) throw new AppError('encode-failed', `Skia could not render ${width} × ${height} pixels`);
     return bytes;
   } finally {
     picture.dispose();
   }
+}
+
+function rasterizeScene(device: Device, scene: Scene, encoding: SkiaEncoding | null): Promise<Uint8Array> {
+  return runOnPicture(scene, (picture, size) =>
+    device.renderExecutor.run(rasterizePicture, picture, size, encoding),
+  );
 }
 
 /** Returns `scene` composited on white. */
@@ -90,7 +95,10 @@ export function readScenePixelsSync(scene: Scene): PixelBuffer {
   return { width, height, data };
 }
 
-/** Renders and encodes off the JavaScript thread. `quality` is 1 to 100; at 100 a WebP is lossless. A JPEG is composited on white. */
+/**
+ * Renders and encodes off the JavaScript thread. `quality` is 1 to 100; at 100 a WebP is lossless.
+ * A JPEG is composited on white.
+ */
 export function encodeScene(
   device: Device,
   scene: Scene,
@@ -101,4 +109,27 @@ export function encodeScene(
     format: SKIA_FORMATS[format],
     quality,
   });
+}
+
+/** Skia writes a PNG without an alpha channel only from an image that is declared opaque. */
+function encodeOpaquePicture(picture: SkPicture, size: Size): Uint8Array | null {
+  'worklet';
+  const pixels = rasterizePicture(picture, size, null);
+  if (!pixels) return null;
+  const data = Skia.Data.fromBytes(pixels);
+  const imageInfo = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  const image = Skia.Image.MakeImage(imageInfo, data, size.width * 4);
+  data.dispose();
+  try {
+    return image && image.encodeToBytes(ImageFormat.PNG, 100);
+  } finally {
+    image?.dispose();
+  }
+}
+
+/** Encodes `scene` on white as an RGB PNG, which is smaller than the RGBA one of `encodeScene`. */
+export function encodeOpaquePng(device: Device, scene: Scene): Promise<Uint8Array> {
+  return runOnPicture(flattenScene(scene), (picture, size) =>
+    device.renderExecutor.run(encodeOpaquePicture, picture, size),
+  );
 }
