@@ -46,17 +46,22 @@ async function openIndependently(filePath, format) {
   return sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } });
 }
 
-function reduceOnWhite(image, { displayWidth, displayHeight }) {
+/** Decodes in full first, because each format's shrink-on-load resamples differently. */
+async function reduceOnWhite(image, { displayWidth, displayHeight }) {
   const side = Math.min(
     MAX_REDUCED_SIDE,
     Math.ceil(Math.min(displayWidth, displayHeight) / MIN_REDUCTION_FACTOR),
   );
-  return image
+  const { data, info } = await image
     .clone()
     .flatten({ background: 'white' })
-    .resize(side, side, { fit: 'fill' })
     .toColorspace('srgb')
     .raw({ depth: 'uchar' })
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  return sharp(data, { raw: { width, height, channels } })
+    .resize(side, side, { fit: 'fill' })
+    .raw()
     .toBuffer();
 }
 
