@@ -97,7 +97,10 @@ function CustomColorForm({
           minimum={0}
           maximum={360}
           value={hsl.hue}
-          onChange={(hue) => changeHsl({ hue })}
+          // A gray has no hue to show, so moving this slider makes the color vivid.
+          onChange={(hue) =>
+            changeHsl(hsl.saturation === 0 ? { hue, saturation: 100, lightness: 50 } : { hue })
+          }
         />
         <SliderField
           label={t('fields.saturation')}
