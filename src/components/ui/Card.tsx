@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { useAccent } from '@/hooks/useSetting';
 import { colors } from '@/theme/tokens';
 
@@ -57,19 +58,21 @@ export function CardRow({
   onPress,
   testID,
 }: CardRowProps): ReactElement {
+  const isTextLarge = useLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Container testID={testID} onPress={onPress} className="min-h-[52px] flex-row items-center gap-3 py-2.5">
       {leading}
       <View className="flex-auto gap-0.5">
         <AppText>{label}</AppText>
+        {value && isTextLarge && <AppText color={colors.secondary}>{value}</AppText>}
         {caption && (
           <AppText variant="caption" color={colors.muted}>
             {caption}
           </AppText>
         )}
       </View>
-      {value && (
+      {value && !isTextLarge && (
         <AppText color={colors.secondary} isTabular className="max-w-[60%] text-right">
           {value}
         </AppText>

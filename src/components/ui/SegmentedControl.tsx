@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { useAccent } from '@/hooks/useSetting';
 import { colors, getTintColor } from '@/theme/tokens';
 
@@ -17,8 +18,13 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const accent = useAccent();
+  const isTextLarge = useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-2xl bg-surface px-1">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-2xl bg-surface px-1 ${isTextLarge ? 'flex-wrap' : ''}`}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? accent : colors.secondary;

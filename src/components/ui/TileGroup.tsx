@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { useAccent } from '@/hooks/useSetting';
 import { colors, getTintColor } from '@/theme/tokens';
 
@@ -16,7 +17,7 @@ export interface TileChoice<Value> extends Choice<Value> {
 }
 
 interface TileGroupProps<Value> extends ChoiceProps<Value, TileChoice<Value>> {
-  /** Lays the tiles out in a grid. Without it they form one scrolling row. */
+  /** Lays the tiles out in a grid. Without it, and with large text, they form one scrolling row. */
   columnCount?: number;
 }
 
@@ -29,6 +30,7 @@ export function TileGroup<Value>({
   columnCount,
 }: TileGroupProps<Value>): ReactElement {
   const accent = useAccent();
+  const isTextLarge = useLargeText();
 
   function renderTile(option: TileChoice<Value>): ReactElement {
     const isSelected = option.value === value;
@@ -61,7 +63,7 @@ export function TileGroup<Value>({
     );
   }
 
-  if (!columnCount) return <ScrollRow label={label}>{options.map(renderTile)}</ScrollRow>;
+  if (!columnCount || isTextLarge) return <ScrollRow label={label}>{options.map(renderTile)}</ScrollRow>;
   return (
     <View role="radiogroup" aria-label={label} className="-m-1 flex-row flex-wrap">
       {options.map((option) => (
