@@ -29,6 +29,8 @@ export type ExportSceneFactory = (
 
 export interface SceneJob {
   job: Job;
+  /** The output has transparent areas and a format without alpha, so the preview must show them white. */
+  isFlattened: boolean;
   /** Props for FormatField. */
   formatField: { value: EditFormat; onChange(format: EditFormat): void; hasAlpha: boolean };
 }
@@ -70,6 +72,7 @@ export function useSceneJob(
   const hasAlpha = addsAlpha || inputs.some((input) => input.hasAlpha);
   return {
     job: useJob(task),
+    isFlattened: hasAlpha && getFormat(selectedInput) === 'jpeg',
     formatField: { value: getFormat(selectedInput), onChange: setChosenFormat, hasAlpha },
   };
 }

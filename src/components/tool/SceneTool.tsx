@@ -66,7 +66,7 @@ export function SceneTool({
   addsAlpha,
   children,
 }: SceneToolProps): ReactElement {
-  const { job, formatField } = useSceneJob(createScene, nameSuffix, addsAlpha);
+  const { job, formatField, isFlattened } = useSceneJob(createScene, nameSuffix, addsAlpha);
   return (
     <ToolLayout
       job={job}
@@ -75,7 +75,7 @@ export function SceneTool({
           createScene={createScene}
           isComparable={isComparable}
           showsOutline={showsOutline}
-          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
+          isFlattened={isFlattened}
         />
       }
     >

@@ -28,7 +28,7 @@ function BlurEditor({ photo, matte }: SubjectEditorProps): ReactElement {
     [selection.scene, strength],
   );
   const sceneJob = useSceneJob(selection.isUnmarked ? null : createScene, 'blurred');
-  const isFlattened = sceneJob.formatField.value === 'jpeg';
+  const { isFlattened } = sceneJob;
   const scene = useMemo(() => {
     const blurredScene = createBlurPreviewScene(photo, selection.scene, strength);
     return isFlattened ? flattenScene(blurredScene) : blurredScene;

@@ -32,18 +32,10 @@ export function MemeEditor(): ReactElement {
       : { ...options, topText: t('meme.top'), bottomText: t('meme.bottom') };
     return fonts && ((image, input) => createMemeScene(image, input, drawnOptions, fonts));
   }, [fonts, hasText, options, t]);
-  const { job, formatField } = useSceneJob(hasText ? createScene : null, 'meme');
+  const { job, formatField, isFlattened } = useSceneJob(hasText ? createScene : null, 'meme');
 
   return (
-    <ToolLayout
-      job={job}
-      preview={
-        <LivePreview
-          createScene={createScene}
-          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
-        />
-      }
-    >
+    <ToolLayout job={job} preview={<LivePreview createScene={createScene} isFlattened={isFlattened} />}>
       <SegmentedControl
         label={t('options')}
         options={PANELS.map((value) => ({ value, label: t(value), testID: `panel-${value}` }))}

@@ -65,7 +65,7 @@ export function PixelArtEditor(): ReactElement {
       options && ((image: SkImage, size: Size) => createPixelArtExportScene(device, image, size, options)),
     [device, options],
   );
-  const { job, formatField } = useSceneJob(createExportScene, 'pixel-art');
+  const { job, formatField, isFlattened } = useSceneJob(createExportScene, 'pixel-art');
 
   const paletteOptions = useMemo(
     () =>
@@ -95,13 +95,7 @@ export function PixelArtEditor(): ReactElement {
   return (
     <ToolLayout
       job={job}
-      preview={
-        <LivePreview
-          createScene={createPreviewScene}
-          isComparable
-          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
-        />
-      }
+      preview={<LivePreview createScene={createPreviewScene} isComparable isFlattened={isFlattened} />}
     >
       {error && <Notice tone="error" testID="error-message" {...formatError(error)} />}
       <TileGroup

@@ -50,8 +50,7 @@ export function RedactEditor(): ReactElement {
         : null,
     [createCovers, regions.length, input],
   );
-  const { job, formatField } = useSceneJob(createScene, 'hidden');
-  const isFlattened = formatField.value === 'jpeg';
+  const { job, formatField, isFlattened } = useSceneJob(createScene, 'hidden');
   const scene = useMemo(() => {
     const redactedScene = photo && createRedactedScene(photo, input, covers ?? []);
     return redactedScene && isFlattened ? flattenScene(redactedScene) : redactedScene;

@@ -66,7 +66,7 @@ function CutoutEditor({ photo, matte }: SubjectEditorProps): ReactElement {
             selection={selection.scene}
             backdrop={backdrop}
             cropsToSubject={cropsToSubject}
-            isFlattened={sceneJob.formatField.value === 'jpeg'}
+            isFlattened={sceneJob.isFlattened}
           />
         }
       >

@@ -45,7 +45,7 @@ export function WatermarkEditor(): ReactElement {
     () => mark && ((image, input) => createWatermarkScene(image, input, mark, options)),
     [mark, options],
   );
-  const { job, formatField } = useSceneJob(hasMark ? createScene : null, 'watermarked');
+  const { job, formatField, isFlattened } = useSceneJob(hasMark ? createScene : null, 'watermarked');
 
   /** The Text and Logo panels also choose which of the two is drawn. */
   function selectPanel(nextPanel: Panel): void {
@@ -60,15 +60,7 @@ export function WatermarkEditor(): ReactElement {
   }
 
   return (
-    <ToolLayout
-      job={job}
-      preview={
-        <LivePreview
-          createScene={createScene}
-          isFlattened={formatField.hasAlpha && formatField.value === 'jpeg'}
-        />
-      }
-    >
+    <ToolLayout job={job} preview={<LivePreview createScene={createScene} isFlattened={isFlattened} />}>
       <SegmentedControl
         label={t('options')}
         options={PANELS.map((value) => ({ value, label: t(value), testID: `panel-${value}` }))}
