@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { sandboxFilesModule } from '@modules/sandbox-files/SandboxFilesModule';
 import type { DirectoryEntry, FileHandle, FileStore } from '@/domain/device/storage';
+import { yieldToEventLoop } from '@/domain/eventLoop';
 import { BYTES_PER_MB } from '@/domain/limits';
 import { callNative, toDeviceError } from './nativeErrors';
 
@@ -56,7 +57,7 @@ async function transferChunks(
 ): Promise<void> {
   try {
     for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
-      if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+      if (offset > 0) await yieldToEventLoop();
       transferChunk(offset);
     }
   } finally {

@@ -36,6 +36,11 @@ export function isVideoFormat(format: FileFormat): format is VideoFormat {
   return VIDEO_FORMATS.some((candidate) => candidate === format);
 }
 
+/** Photos and the other tools accept these; a document only goes to Files or a share. */
+export function isMediaFormat(format: FileFormat): boolean {
+  return isImageFormat(format) || isVideoFormat(format);
+}
+
 export function isLossyFormat(format: WritableImageFormat): boolean {
   return format === 'jpeg' || format === 'webp' || format === 'heic';
 }

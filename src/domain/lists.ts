@@ -4,3 +4,7 @@ export function moveItem<Item>(items: readonly Item[], fromIndex: number, toInde
   result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
   return result;
 }
+
+export function sumByteCounts(items: readonly { byteCount: number }[]): number {
+  return items.reduce((total, item) => total + item.byteCount, 0);
+}

@@ -1,4 +1,5 @@
 import { throwIfAborted } from '@/domain/errors';
+import { yieldToEventLoop } from '@/domain/eventLoop';
 
 /** Long enough that the wait for a timer, up to one display frame, does not dominate. */
 const SLICE_DURATION_MS = 30;
@@ -11,7 +12,7 @@ export function createTimeSlicer(signal: AbortSignal): YieldIfDue {
   let sliceStartMs = performance.now();
   return async () => {
     if (performance.now() - sliceStartMs >= SLICE_DURATION_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = performance.now();
     }
     throwIfAborted(signal);

@@ -1,4 +1,5 @@
 import type { FileStore } from '@/domain/device/storage';
+import { yieldToEventLoop } from '@/domain/eventLoop';
 
 import type { AppServices } from './appServices';
 import { getRecordDirectory } from './sandboxLayout';
@@ -11,7 +12,7 @@ const DELETIONS_PER_FRAME = 20;
 
 async function deleteRecordDirectories(files: FileStore, recordIds: string[]): Promise<void> {
   for (const [index, recordId] of recordIds.filter((id) => DIRECTORY_ID_PATTERN.test(id)).entries()) {
-    if (index > 0 && index % DELETIONS_PER_FRAME === 0) await new Promise((resolve) => setTimeout(resolve));
+    if (index > 0 && index % DELETIONS_PER_FRAME === 0) await yieldToEventLoop();
     await files.deletePath(getRecordDirectory(files, recordId));
   }
 }

@@ -94,3 +94,13 @@ export const MAX_CONTENT_WIDTH = 720;
 export function getTintColor(hexColor: string): string {
   return `${hexColor}21`;
 }
+
+/** Returns the border and fill of a chip or tile. */
+export function getChoiceFill(
+  accent: string,
+  isSelected = false,
+): { borderColor: string; backgroundColor: string } {
+  return isSelected
+    ? { borderColor: accent, backgroundColor: getTintColor(accent) }
+    : { borderColor: colors.surface, backgroundColor: colors.surface };
+}

@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { FORMAT_TRAITS } from '@/domain/fileFormats';
+import { sumByteCounts } from '@/domain/lists';
 import type { MediaInput } from '@/domain/media';
 import type { JobItem, Output } from '@/domain/outputs';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, getTintColor, NARROW_WINDOW_WIDTH } from '@/theme/tokens';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
+import { colors, getTintColor } from '@/theme/tokens';
 
 const STALE_OPACITY = 0.5;
-
-function sumByteCounts(files: { byteCount: number }[]): number {
-  return files.reduce((total, file) => total + file.byteCount, 0);
-}
 
 function ChangeBadge({ before, after }: { before: number; after: number }): ReactElement | null {
   const { formatPercent } = useFormatters();
@@ -59,7 +57,7 @@ export function OutputSummary({
 }: OutputSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatFileSize, formatDimensions, formatDuration } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useNarrowWindow();
   const doneItems = items.filter((item) => !item.error);
   const failedCount = items.length - doneItems.length;
   const outputs = doneItems.flatMap((item) => item.outputs);

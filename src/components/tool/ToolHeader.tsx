@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Screen';
-import { isImageFormat, isVideoFormat } from '@/domain/fileFormats';
+import { isMediaFormat } from '@/domain/fileFormats';
 import { MAX_BATCH_COUNT } from '@/domain/limits';
 import type { MediaInput } from '@/domain/media';
 import type { Output } from '@/domain/outputs';
@@ -40,7 +40,7 @@ export function ToolHeader({
     return [input.name, formatDuration(input.durationMs), formatFileSize(input.byteCount)].join(' · ');
   }
 
-  const mediaFiles = continuedFiles.filter(({ format }) => isImageFormat(format) || isVideoFormat(format));
+  const mediaFiles = continuedFiles.filter(({ format }) => isMediaFormat(format));
   const actions: SheetAction[] = [];
   if (clearInputs) {
     actions.push({

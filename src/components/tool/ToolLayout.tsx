@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { isImageFormat, isVideoFormat } from '@/domain/fileFormats';
+import { isMediaFormat } from '@/domain/fileFormats';
 import { useExport } from '@/hooks/useExport';
 import type { Job } from '@/hooks/useJob';
 import { useDevice } from '@/providers/ServicesProvider';
@@ -50,7 +50,7 @@ export function ToolLayout({
   const isManual = task ? task.start === 'manual' : startLabel !== undefined;
   const isLocked = isManual && status === 'processing';
   const latestOutputs = (status === 'done' ? job.items : job.previousItems).flatMap((item) => item.outputs);
-  const offersPhotos = latestOutputs.every(({ format }) => isImageFormat(format) || isVideoFormat(format));
+  const offersPhotos = latestOutputs.every(({ format }) => isMediaFormat(format));
   if (isConfirmingCancel && status !== 'processing') setIsConfirmingCancel(false);
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useAccent } from '@/hooks/useSetting';
-import { colors, getTintColor } from '@/theme/tokens';
+import { colors, getChoiceFill } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,9 +33,7 @@ interface ChipProps extends Omit<Choice<never>, 'value'> {
 export function Chip({ label, icon, testID, isSelected, onPress }: ChipProps): ReactElement {
   const accent = useAccent();
   const color = isSelected ? accent : colors.secondary;
-  const fill = isSelected
-    ? { borderColor: accent, backgroundColor: getTintColor(accent) }
-    : { borderColor: colors.surface, backgroundColor: colors.surface };
+  const fill = getChoiceFill(accent, isSelected);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}

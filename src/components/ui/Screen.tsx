@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardVisibility } from '@/hooks/useKeyboardVisibility';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 import { navigateBack } from '@/hooks/useToolNavigation';
-import { colors, NARROW_WINDOW_WIDTH } from '@/theme/tokens';
+import { colors } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -60,7 +61,7 @@ export function StackHeader({
   children,
 }: HeaderProps & { subtitle?: string }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useNarrowWindow();
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
       <IconButton icon="chevron-back" label={t('actions.back')} testID="go-back" onPress={navigateBack} />

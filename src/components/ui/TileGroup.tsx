@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useLargeText } from '@/hooks/useLargeText';
 import { useAccent } from '@/hooks/useSetting';
-import { colors, getTintColor } from '@/theme/tokens';
+import { colors, getChoiceFill } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { ScrollRow, type Choice, type ChoiceProps } from './ChipGroup';
@@ -35,9 +35,7 @@ export function TileGroup<Value>({
   function renderTile(option: TileChoice<Value>): ReactElement {
     const isSelected = option.value === value;
     const color = isSelected ? accent : colors.primary;
-    const fill = isSelected
-      ? { borderColor: accent, backgroundColor: getTintColor(accent) }
-      : { borderColor: colors.surface, backgroundColor: colors.surface };
+    const fill = getChoiceFill(accent, isSelected);
     return (
       <Touchable
         key={option.label}

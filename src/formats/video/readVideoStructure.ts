@@ -1,5 +1,6 @@
 import type { FileHandle } from '@/domain/device/storage';
 import type { Size } from '@/domain/geometry';
+import { sumByteCounts } from '@/domain/lists';
 import type { VideoInfo } from '@/domain/media';
 
 import { isHdrTransfer } from '../image/storedImage';
@@ -24,15 +25,21 @@ const TELEMETRY_PATTERN = /gpmd|camm|djmd|rtmd|location/;
 export interface VideoStructure extends VideoInfo {
   hasVideo: boolean;
   isH264: boolean;
-  /** The duration of the picture alone; the sound may run longer. */
+  /** The duration of the video track alone; the audio track may run longer. */
   videoDurationMs: number;
   /** The file has timed telemetry that can hold a GPS route. */
   hasLocationTrack: boolean;
 }
 
-type PictureInfo = Omit<VideoInfo, 'durationMs' | 'hasAudio'>;
+type VideoTrackInfo = Omit<VideoInfo, 'durationMs' | 'hasAudio'>;
 
-const EMPTY_PICTURE_INFO: PictureInfo = { width: 0, height: 0, frameRate: 0, videoBitrate: 0, isHdr: false };
+const EMPTY_VIDEO_TRACK_INFO: VideoTrackInfo = {
+  width: 0,
+  height: 0,
+  frameRate: 0,
+  videoBitrate: 0,
+  isHdr: false,
+};
 
 function hasSamples(track: Track): boolean {
   return track.chunks.some((chunk) => chunk.sampleCount > 0);
@@ -55,7 +62,7 @@ function hasHdrTransfer(sampleEntry: IsoBox): boolean {
   return color !== undefined && isHdrTransfer(readUint(color.payload, 6, 2));
 }
 
-function readPictureInfo(track: Track): PictureInfo {
+function readVideoTrackInfo(track: Track): VideoTrackInfo {
   const [sampleEntry] = track.sampleEntries;
   assertIntact(sampleEntry, `Track ${track.id} has no sample entry`);
   // A single frame may declare no duration.
@@ -63,7 +70,7 @@ function readPictureInfo(track: Track): PictureInfo {
   return {
     ...readDisplaySize(track, sampleEntry),
     frameRate: track.chunks.reduce((sum, chunk) => sum + chunk.sampleCount, 0) / seconds,
-    videoBitrate: Math.round((8 * track.chunks.reduce((sum, chunk) => sum + chunk.byteCount, 0)) / seconds),
+    videoBitrate: Math.round((8 * sumByteCounts(track.chunks)) / seconds),
     isHdr: hasHdrTransfer(sampleEntry),
   };
 }
@@ -108,7 +115,7 @@ export function readVideoStructure(handle: FileHandle): VideoStructure {
   const mediaTracks = container.tracks.filter((track) => isMediaTrack(track) && hasSamples(track));
   const videoTrack = mediaTracks.find(isVideoTrack);
   return {
-    ...(videoTrack ? readPictureInfo(videoTrack) : EMPTY_PICTURE_INFO),
+    ...(videoTrack ? readVideoTrackInfo(videoTrack) : EMPTY_VIDEO_TRACK_INFO),
     durationMs: Math.max(0, ...mediaTracks.map((track) => getTrackDurationMs(track, container))),
     videoDurationMs: videoTrack ? getTrackDurationMs(videoTrack, container) : 0,
     hasVideo: videoTrack !== undefined,

@@ -1,6 +1,8 @@
 import type { FileHandle } from '@/domain/device/storage';
 import type { ProgressListener } from '@/domain/device/video';
 import { throwIfAborted } from '@/domain/errors';
+import { yieldToEventLoop } from '@/domain/eventLoop';
+import { sumByteCounts } from '@/domain/lists';
 
 import { encodeBoxHeader, LARGE_BOX_HEADER_LENGTH, writeUint } from './isoBoxes';
 import { sanitizeIndexBoxes } from './sanitizeIndexBoxes';
@@ -17,10 +19,6 @@ interface CopyJob {
   onProgress: ProgressListener;
 }
 
-function sumByteCounts(ranges: ByteRange[]): number {
-  return ranges.reduce((sum, range) => sum + range.byteCount, 0);
-}
-
 /** Copies `ranges` back to back, and yields to the event loop after about each COPY_BLOCK_LENGTH bytes. */
 async function copyRanges(job: CopyJob, ranges: ByteRange[], destinationOffset: number): Promise<void> {
   const totalByteCount = sumByteCounts(ranges);
@@ -30,7 +28,7 @@ async function copyRanges(job: CopyJob, ranges: ByteRange[], destinationOffset: 
     for (let offset = range.offset; offset < getEndOffset(range); offset += COPY_BLOCK_LENGTH) {
       if (copiedByteCount >= nextYieldByteCount) {
         job.onProgress(copiedByteCount / totalByteCount);
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         throwIfAborted(job.signal);
         nextYieldByteCount = copiedByteCount + COPY_BLOCK_LENGTH;
       }

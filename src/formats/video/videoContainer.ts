@@ -1,5 +1,6 @@
 import type { FileHandle } from '@/domain/device/storage';
 import { AppError } from '@/domain/errors';
+import { sumByteCounts } from '@/domain/lists';
 
 import {
   assertIntact,
@@ -113,7 +114,7 @@ function resolveChunkExtents({ fileBoxes, tracks }: VideoContainer, fileSize: nu
 export function readVideoContainer(handle: FileHandle): VideoContainer {
   const fileSize = handle.getSize();
   const fileBoxes = readFileBoxes(handle, fileSize);
-  const trailerOffset = fileBoxes.reduce((sum, box) => sum + box.byteCount, 0);
+  const trailerOffset = sumByteCounts(fileBoxes);
   const trailer = { offset: trailerOffset, byteCount: fileSize - trailerOffset };
 
   const movieBox = fileBoxes.find(({ type }) => type === 'moov');

@@ -7,6 +7,7 @@ import { TextButton } from '@/components/ui/Button';
 import { ScrollRow } from '@/components/ui/ChipGroup';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { FORMAT_TRAITS } from '@/domain/fileFormats';
+import { sumByteCounts } from '@/domain/lists';
 import type { MediaInput } from '@/domain/media';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme/tokens';
@@ -22,7 +23,7 @@ export function MediaCard({ inputs, onChange }: { inputs: MediaInput[]; onChange
     [...new Set(inputs.map((input) => FORMAT_TRAITS[input.format].label))].join(', '),
     singleInput &&
       (singleInput.kind === 'video' ? formatDuration(singleInput.durationMs) : formatDimensions(singleInput)),
-    formatFileSize(inputs.reduce((total, input) => total + input.byteCount, 0)),
+    formatFileSize(sumByteCounts(inputs)),
   ];
   const thumbnails = inputs.map((input) => (
     <Thumbnail key={input.id} source={{ uri: input.thumbnailUri }} style={THUMBNAIL_STYLE} />

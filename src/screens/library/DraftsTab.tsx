@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StatusView } from '@/components/ui/StatusView';
 import { Thumbnail } from '@/components/ui/Thumbnail';
+import { sumByteCounts } from '@/domain/lists';
 import { resolveRelativePath } from '@/domain/uris';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -103,7 +104,7 @@ export function DraftsTab(): ReactElement {
     );
   }
 
-  const byteCount = summaries.reduce((total, summary) => total + summary.byteCount, 0);
+  const byteCount = sumByteCounts(summaries);
   return (
     <FlatList
       data={summaries}

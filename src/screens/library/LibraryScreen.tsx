@@ -1,17 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { ScrollRow } from '@/components/ui/ChipGroup';
 import { Screen, TabHeader } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 import { useAccent } from '@/hooks/useSetting';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useServices } from '@/providers/ServicesProvider';
-import { colors, NARROW_WINDOW_WIDTH } from '@/theme/tokens';
+import { colors } from '@/theme/tokens';
 
 import { DeleteDialog } from './DeleteDialog';
 import { DraftsTab } from './DraftsTab';
@@ -27,7 +28,7 @@ type TabId = (typeof TAB_IDS)[number];
 function PillTabs({ activeTabId }: { activeTabId: TabId }): ReactElement {
   const { t } = useTranslation('library');
   const accent = useAccent();
-  const textVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'chip' : 'strong';
+  const textVariant = useNarrowWindow() ? 'chip' : 'strong';
   return (
     <View role="tablist" className="px-4 pb-3">
       <ScrollRow>

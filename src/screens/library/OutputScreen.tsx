@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Screen, StackHeader } from '@/components/ui/Screen';
 import { StatusView } from '@/components/ui/StatusView';
-import { FORMAT_TRAITS, isImageFormat, isVideoFormat } from '@/domain/fileFormats';
+import { FORMAT_TRAITS, isMediaFormat } from '@/domain/fileFormats';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
 import { useDelivery } from '@/hooks/useExport';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -64,7 +64,7 @@ function RecordContent({
   const [isSavedToPhotos, setIsSavedToPhotos] = useState(false);
   const file = getRecordFile(device.files, record);
   const format = findRecordFormat(record);
-  const isMedia = format !== undefined && (isImageFormat(format) || isVideoFormat(format));
+  const isMedia = format !== undefined && isMediaFormat(format);
 
   const delivery = useDelivery(async (destination) => {
     const isDelivered = await deliverFiles(device, [file], destination);

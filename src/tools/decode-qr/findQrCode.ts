@@ -3,6 +3,7 @@ import jsQR, { type QRCode } from 'jsqr';
 
 import type { Device } from '@/domain/device/Device';
 import { throwIfAborted } from '@/domain/errors';
+import { yieldToEventLoop } from '@/domain/eventLoop';
 import { scaleSize, toRect, type Point, type Rect, type Size } from '@/domain/geometry';
 import { getImageSource, type ImageInput, type PixelBuffer } from '@/domain/media';
 import { decodeLegacyText } from '@/domain/qr/legacyText';
@@ -54,8 +55,8 @@ function getScale({ width, height }: Size, pixelCount: number): number {
   return Math.min(MAX_SCALE, Math.sqrt(pixelCount / (width * height)));
 }
 
-async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+async function yieldUnlessAborted(signal: AbortSignal): Promise<void> {
+  await yieldToEventLoop();
   throwIfAborted(signal);
 }
 
@@ -121,7 +122,7 @@ function stretchContrast(data: Uint8Array): Uint8ClampedArray {
 }
 
 async function decodeRect(scan: Scan, rect: Rect, scale: number): Promise<FoundQrCode | null> {
-  await yieldToEventLoop(scan.signal);
+  await yieldUnlessAborted(scan.signal);
   const { data, width, height } = await readRectPixels(scan, rect, scale);
   const code = jsQR(stretchContrast(data), width, height);
   // Noise sometimes decodes as a code without content.
@@ -144,7 +145,7 @@ async function searchFinderPatterns(
   const pixels = { ...(await readRectPixels(scan, toRect(scan.size), scale)), minContrast };
   const patterns: FinderPattern[] = [];
   for (let y = 0; y < pixels.height; y += ROWS_PER_YIELD) {
-    await yieldToEventLoop(scan.signal);
+    await yieldUnlessAborted(scan.signal);
     collectFinderPatterns(pixels, y, Math.min(pixels.height, y + ROWS_PER_YIELD), patterns);
   }
   return patterns.map(({ x, y, modulePx, rowCount }) => ({

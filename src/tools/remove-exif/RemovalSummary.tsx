@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { FORMAT_TRAITS } from '@/domain/fileFormats';
+import { sumByteCounts } from '@/domain/lists';
 import type { JobItem } from '@/domain/outputs';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme/tokens';
@@ -25,7 +26,7 @@ export function RemovalSummary({ items }: { items: JobItem<RemovalDetails>[] }):
       ? FORMAT_TRAITS[singleOutput.format].label
       : t('common:photoCount', { count: outputs.length }),
     singleOutput?.size && formatDimensions(singleOutput.size),
-    formatFileSize(outputs.reduce((sum, { byteCount }) => sum + byteCount, 0)),
+    formatFileSize(sumByteCounts(outputs)),
     failedCount > 0 && t('common:job.failedCount', { count: failedCount }),
   ];
 

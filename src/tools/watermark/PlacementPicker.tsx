@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccent } from '@/hooks/useSetting';
-import { colors, getTintColor } from '@/theme/tokens';
+import { colors, getChoiceFill, getTintColor } from '@/theme/tokens';
 
 import { ANCHORS, type Placement } from './watermarkScene';
 
@@ -49,11 +49,7 @@ export function PlacementPicker({ value, onChange }: PlacementPickerProps): Reac
         testID="placement-tiled"
         onPress={() => onChange('tiled')}
         className="flex-[2] items-center justify-center gap-5 rounded-2xl border-[1.5px] p-2"
-        style={
-          isTiled
-            ? { borderColor: accent, backgroundColor: getTintColor(accent) }
-            : { borderColor: colors.surface, backgroundColor: colors.surface }
-        }
+        style={getChoiceFill(accent, isTiled)}
       >
         <View className="w-[76px] flex-row flex-wrap gap-x-2 gap-y-4 pt-3">
           {ANCHOR_NAMES.map((name) => (
